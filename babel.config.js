@@ -1,3 +1,11 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset leaves untransformed.
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'module-resolver',
+      { cwd: __dirname, alias: { '@': './src', '@dev': './dev', '@test': './test' } },
+    ],
+  ],
 };
