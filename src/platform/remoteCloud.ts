@@ -1,0 +1,24 @@
+import axios from 'axios';
+import { io } from 'socket.io-client';
+
+import type { Cloud } from './cloud';
+
+/** Reaches the server at `serverUrl` over HTTP and Socket.IO. The URL may have a path prefix. */
+export function createRemoteCloud(serverUrl: string): Cloud {
+  const baseUrl = serverUrl.replace(/\/$/, '');
+  return {
+    baseUrl,
+    httpAdapter: axios.getAdapter('xhr'),
+    onCatalogueChanged(accessToken, listener) {
+      const { origin, pathname } = new URL(`${baseUrl}/socket.io/`);
+      const socket = io(origin, {
+        path: pathname,
+        transports: ['websocket'],
+        auth: { token: accessToken },
+        forceNew: true,
+      });
+      socket.on('catalogue_changed', listener);
+      return () => socket.disconnect();
+    },
+  };
+}
