@@ -1,0 +1,44 @@
+import isEqual from 'fast-deep-equal';
+
+import type { AuditDetail } from './audit';
+import { FACTORY_CONFIGURATION } from './configuration';
+import { findToolPset, getToolConfiguration, type ToolState } from './tool';
+import { compareVersions } from './version';
+
+export const CLOCK_TOLERANCE_MS = 2000;
+
+/** True if `tool`, read after the write, holds what `detail` describes. */
+export function verifyWrite(detail: AuditDetail, tool: ToolState): boolean {
+  switch (detail.kind) {
+    case 'write_pset':
+      return isEqual(findToolPset(tool, detail.slot)?.pset, detail.next);
+    case 'clear_slot':
+      return findToolPset(tool, detail.slot) === null;
+    case 'set_active_slot':
+      return tool.status.activeSlot === detail.slot;
+    case 'write_setup':
+      return isEqual(tool.setup, detail.next);
+    case 'set_clock':
+      return Math.abs(tool.clockOffsetMs) <= CLOCK_TOLERANCE_MS;
+    case 'unlock':
+      return !tool.status.isLocked;
+    case 'record_service':
+      return tool.status.lastService?.at === detail.servicedAt;
+    case 'write_wifi':
+      return isEqual(tool.wifi, detail.next) && tool.wifiRevision > detail.previousWifiRevision;
+    case 'restore':
+      return (
+        isEqual(getToolConfiguration(tool), detail.next) &&
+        tool.status.configurationRevision > detail.previousConfigurationRevision
+      );
+    case 'reset':
+      return isEqual(getToolConfiguration(tool), FACTORY_CONFIGURATION);
+    case 'calibrate':
+      return (
+        tool.calibration.calibrationFactor === detail.newFactor &&
+        tool.calibration.lastCalibratedAt === detail.calibratedAt
+      );
+    case 'upgrade':
+      return compareVersions(tool.info.firmwareVersion, detail.version) === 0;
+  }
+}
