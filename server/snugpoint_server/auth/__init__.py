@@ -1,0 +1,1 @@
+"""Sign-in by mailed code, access tokens and the publisher role."""

@@ -1,0 +1,1 @@
+"""The versioned error-code catalogue."""

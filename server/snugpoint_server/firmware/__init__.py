@@ -1,0 +1,1 @@
+"""The firmware catalogue and its package files."""
