@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0B0F19</color>
+    <color name="text">#F0F4F8</color>
+</resources>
