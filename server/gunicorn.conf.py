@@ -16,3 +16,6 @@ preload_app = False
 
 # WebSockets never finish on their own, so a shutdown with connected apps takes this long.
 graceful_timeout = 10
+
+# The control socket's default path is shared by every instance that the same user runs.
+control_socket_disable = True

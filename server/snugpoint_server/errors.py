@@ -72,7 +72,7 @@ def handle_http_error(error: HTTPException) -> Response:
 
 
 def handle_validation_error(error: ValidationError) -> Response:
-    errors = list(flatten_messages(error.normalized_messages()))
+    errors = list(flatten_messages({error.field_name: error.messages}))
     return create_error_response(422, "The request is invalid.", errors=errors)
 
 

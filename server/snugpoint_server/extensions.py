@@ -47,7 +47,7 @@ def create_celery(app: Flask) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery(app.name, task_cls=AppContextTask)
+    celery: Celery = Celery(app.name, task_cls=AppContextTask)
     celery.conf.update(
         broker_url=app.config["REDIS_URL"],
         broker_transport_options={
