@@ -18,6 +18,7 @@ module.exports = {
   roots: ['<rootDir>/test'],
   haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
   transform: {
+    '\\.mjs$': 'babel-jest',
     '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
