@@ -105,7 +105,10 @@ export default defineConfig(
   {
     plugins: { 'simple-import-sort': importSort, 'react-hooks': reactHooks },
     rules: {
-      'simple-import-sort/imports': 'error',
+      'simple-import-sort/imports': [
+        'error',
+        { groups: [['^\\u0000'], ['^node:'], ['^@?\\w'], ['^@(dev|test)?/'], ['^\\.']] },
+      ],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],

@@ -16,7 +16,7 @@ export const TORQUE_UNIT_SYMBOLS: Record<TorqueUnit, string> = {
 export const TORQUE_FRACTION_DIGITS: Record<TorqueUnit, number> = { Nm: 2, ftlb: 2, inlb: 1 };
 
 /** Exact, from the definitions of the pound, standard gravity and the foot. */
-const NM_PER_FOOT_POUND = 1.3558179483314004;
+const NM_PER_FOOT_POUND = 0.45359237 * 9.80665 * 0.3048;
 
 export const NM_PER_UNIT: Record<TorqueUnit, number> = {
   Nm: 1,

@@ -39,6 +39,10 @@ export function verifyWrite(detail: AuditDetail, tool: ToolState): boolean {
         tool.calibration.lastCalibratedAt === detail.calibratedAt
       );
     case 'upgrade':
-      return compareVersions(tool.info.firmwareVersion, detail.version) === 0;
+      // A reinstall that never started would also show the expected version.
+      return (
+        detail.sentPercent === 100 &&
+        compareVersions(tool.info.firmwareVersion, detail.version) === 0
+      );
   }
 }

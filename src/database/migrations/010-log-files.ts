@@ -1,0 +1,1 @@
+export const CREATE_LOG_FILES: string[] = [];

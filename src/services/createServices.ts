@@ -1,0 +1,49 @@
+import { createNanoEvents } from 'nanoevents';
+
+import { openDatabase } from '@/database/openDatabase';
+import type { Platform } from '@/platform/platform';
+
+import { ConnectionService } from './ConnectionService';
+import { DraftService } from './DraftService';
+import { ExportService } from './ExportService';
+import { KeepAwakeService } from './KeepAwakeService';
+import type { ServiceContext } from './ServiceContext';
+import { runInBackground, type ServiceEvents } from './serviceEvents';
+import { SettingsService } from './SettingsService';
+import { ToolRecordService } from './ToolRecordService';
+import { ToolWriteService } from './ToolWriteService';
+
+export interface Services extends ServiceContext {
+  toolRecordService: ToolRecordService;
+}
+
+/** Opens the phone's storage and starts every service. */
+export async function createServices(platform: Platform): Promise<Services> {
+  const context = await createServiceContext(platform);
+  const services: Services = {
+    ...context,
+    toolRecordService: new ToolRecordService(context),
+  };
+  // Last, so that every service has registered its listeners.
+  runInBackground(context.events, context.toolWriteService.recoverPendingWrites());
+  runInBackground(context.events, context.connectionService.watchDevices());
+  return services;
+}
+
+async function createServiceContext(platform: Platform): Promise<ServiceContext> {
+  const events: ServiceEvents = createNanoEvents();
+  const settingsService = await SettingsService.load(platform);
+  const database = await openDatabase(platform);
+  const connectionService = new ConnectionService(platform.usbSerial, events);
+  return {
+    platform,
+    database,
+    events,
+    settingsService,
+    draftService: await DraftService.load(database, events),
+    exportService: new ExportService(platform, settingsService),
+    keepAwakeService: new KeepAwakeService(platform.keepAwake),
+    connectionService,
+    toolWriteService: new ToolWriteService(database, events, settingsService, connectionService),
+  };
+}
