@@ -1,0 +1,87 @@
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { usePalette } from '@/theme/usePalette';
+
+import { FieldMessage } from './FieldMessage';
+import { FieldRegistryContext } from './FieldRegistry';
+import { useFieldStyles } from './useFieldStyles';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  /** A unit, a character count or a button. A string is shown as secondary text. */
+  suffix?: ReactNode;
+  errorMessage?: string;
+  /** Marks the field when its message is shown elsewhere, as below a `FieldRow`. */
+  hasError?: boolean;
+  onBlur?(): void;
+}
+
+/** A labelled input. Its return key moves to the next field unless `onSubmitEditing` is given. */
+export function TextField({
+  label,
+  suffix,
+  errorMessage,
+  hasError = errorMessage !== undefined,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useFieldStyles();
+  const palette = usePalette();
+  const fieldRegistry = useContext(FieldRegistryContext);
+  const containerRef = useRef<View>(null);
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(
+    () => fieldRegistry?.registerField({ containerRef, inputRef, hasError }),
+    [fieldRegistry, hasError],
+  );
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    void fieldRegistry?.revealFocusedInput();
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View ref={containerRef} collapsable={false} style={styles.field}>
+      <AppText variant="label" color="secondaryText">
+        {label}
+      </AppText>
+      <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={errorMessage}
+          autoCorrect={false}
+          disableFullscreenUI
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.secondaryText}
+          cursorColor={palette.text}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => fieldRegistry?.focusNextInput(inputRef)}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={styles.input}
+          {...inputProps}
+        />
+        {typeof suffix === 'string' ? (
+          <AppText variant="label" color="secondaryText" style={styles.suffix}>
+            {suffix}
+          </AppText>
+        ) : (
+          suffix
+        )}
+      </View>
+      {errorMessage !== undefined && <FieldMessage message={errorMessage} />}
+    </View>
+  );
+}
