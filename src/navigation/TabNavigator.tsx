@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+import { ToolStack } from './ToolStack';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  const isWideLayout = useIsWideLayout();
+  return (
+    <Tab.Navigator
+      tabBar={tabBarProps => <TabBar {...tabBarProps} />}
+      screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
+    >
+      <Tab.Screen name="ToolTab" component={ToolStack} />
+    </Tab.Navigator>
+  );
+}

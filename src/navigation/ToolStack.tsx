@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ConnectScreen } from '@/screens/connect/ConnectScreen';
+import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
+import { useConnectionStore } from '@/stores/useConnectionStore';
+
+import { ListRoute } from './ListRoute';
+import type { ToolStackParamList } from './routes';
+import { createStackProps } from './stackProps';
+
+const Stack = createNativeStackNavigator<ToolStackParamList>();
+
+const LIST_PANES = {
+  ToolStart: <ToolHomeScreen />,
+};
+
+/** An unplug removes the routes that were open, which returns the user to Connect. */
+export function ToolStack(): ReactElement {
+  const isConnected = useConnectionStore(state => state.phase === 'connected');
+
+  return (
+    <Stack.Navigator {...createStackProps(isConnected ? LIST_PANES : {})}>
+      <Stack.Screen name="ToolStart" component={isConnected ? ToolHomeRoute : ConnectScreen} />
+      {isConnected && (
+        <Stack.Group>
+          {/* These need the connected tool. */}
+          <></>
+        </Stack.Group>
+      )}
+      <Stack.Group navigationKey={isConnected ? 'connected' : 'disconnected'}>
+        {/* These show stored records. */}
+        <></>
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+function ToolHomeRoute(): ReactElement {
+  return (
+    <ListRoute icon="screwdriver">
+      <ToolHomeScreen />
+    </ListRoute>
+  );
+}

@@ -1,0 +1,105 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { HelpTopic } from '@/domain/helpTopic';
+import type { ResultKey } from '@/domain/result';
+
+interface ToolParams {
+  toolSerial: string;
+}
+
+export type ToolStackParamList = {
+  /** Tool Home while a tool is connected, otherwise Connect. */
+  ToolStart: undefined;
+
+  // These exist only while a tool is connected.
+  LiveResults: undefined;
+  PsetList: undefined;
+  PsetEditor: { slot: number };
+  GeneralSetup: undefined;
+  Wifi: undefined;
+  Clone: undefined;
+  Restore: { backupId: string };
+  Calibration: undefined;
+  FactoryReset: undefined;
+
+  /** Also exists while the tool reboots or is in its bootloader. */
+  Firmware: undefined;
+
+  // These show stored records, and open with nothing plugged in.
+  RecentTool: ToolParams;
+  ResultHistory: ToolParams;
+  ResultDetail: ToolParams & ResultKey;
+  Statistics: ToolParams;
+  Logs: ToolParams;
+  CalibrationHistory: ToolParams;
+  Snapshots: ToolParams;
+  AuditLog: ToolParams;
+};
+
+export type LibraryStackParamList = {
+  Library: undefined;
+  VirtualPsetEditor: { virtualPsetId: string } | { targetModel: string };
+  BackupDetail: { backupId: string };
+};
+
+export type ErrorsStackParamList = {
+  Errors: undefined;
+};
+
+export type SettingsStackParamList = {
+  Settings: undefined;
+  Account: undefined;
+  FirmwareDownloads: undefined;
+  Help: undefined;
+  About: undefined;
+};
+
+export type TabParamList = {
+  ToolTab: NavigatorScreenParams<ToolStackParamList> | undefined;
+  LibraryTab: NavigatorScreenParams<LibraryStackParamList> | undefined;
+  ErrorsTab: NavigatorScreenParams<ErrorsStackParamList> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsStackParamList> | undefined;
+};
+
+/** The screens beside `Tabs` open above any tab, and Back returns to where the user was. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ErrorCodeDetail: { code: string };
+  HelpArticle: { topic: HelpTopic };
+};
+
+type TabStackScreenProps<
+  ParamList extends ParamListBase,
+  Name extends keyof ParamList & string,
+> = CompositeScreenProps<
+  NativeStackScreenProps<ParamList, Name>,
+  CompositeScreenProps<BottomTabScreenProps<TabParamList>, RootScreenProps<'Tabs'>>
+>;
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+export type ToolScreenProps<Name extends keyof ToolStackParamList> = TabStackScreenProps<
+  ToolStackParamList,
+  Name
+>;
+export type LibraryScreenProps<Name extends keyof LibraryStackParamList> = TabStackScreenProps<
+  LibraryStackParamList,
+  Name
+>;
+
+export type RootNavigation = RootScreenProps<'Tabs'>['navigation'];
+export type ToolNavigation = ToolScreenProps<'ToolStart'>['navigation'];
+export type LibraryNavigation = LibraryScreenProps<'Library'>['navigation'];
+export type ErrorsNavigation = TabStackScreenProps<ErrorsStackParamList, 'Errors'>['navigation'];
+export type SettingsNavigation = TabStackScreenProps<
+  SettingsStackParamList,
+  'Settings'
+>['navigation'];

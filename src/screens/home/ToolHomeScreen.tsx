@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Wordmark } from '@/components/brand/Wordmark';
+import { Tag } from '@/components/common/Tag';
+import { HeaderBar } from '@/components/layout/HeaderBar';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { useConnectionStore } from '@/stores/useConnectionStore';
+import { GAP } from '@/theme/metrics';
+
+import { HomeTiles } from './components/HomeTiles';
+import { ToolHero } from './components/ToolHero';
+
+export function ToolHomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const isViaController = useConnectionStore(state => !!state.info?.controllerSerial);
+
+  return (
+    <Screen
+      header={
+        <HeaderBar>
+          <View style={styles.header}>
+            <Wordmark />
+            <Tag tone="ok" icon="usb" label={t(isViaController ? 'viaController' : 'connected')} />
+          </View>
+        </HeaderBar>
+      }
+    >
+      <ScreenScrollView>
+        <ToolHero />
+        {/* Each notice renders only while it applies. */}
+        <View style={styles.cards}>{/* Two to a line. */}</View>
+        <HomeTiles />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+});
