@@ -1,0 +1,26 @@
+// The browser entry point. Query parameters: scenario=fresh-install, system=ios, panel=hidden.
+import { createRoot } from 'react-dom/client';
+
+import { App } from '@/App';
+import { createScenario, type Scenario } from '@dev/simulator/scenarios';
+
+import { createPreviewPlatform, type PreviewPlatform } from './createPreviewPlatform';
+import { PreviewStorage } from './PreviewStorage';
+
+declare global {
+  /** Lets Playwright and the browser console reach the stand-ins. */
+  var preview: { scenario: Scenario; platform: PreviewPlatform; storage: PreviewStorage };
+}
+
+const parameters = new URLSearchParams(location.search);
+const scenarioName = parameters.get('scenario') === 'fresh-install' ? 'fresh-install' : 'default';
+const storage = new PreviewStorage(scenarioName);
+const scenario = createScenario(scenarioName, { savedState: await storage.loadValue('scenario') });
+scenario.onChange(() => storage.scheduleSave('scenario', () => scenario.getState()));
+
+const usbSerial = parameters.get('system') === 'ios' ? null : scenario.usb;
+const platform = await createPreviewPlatform(storage, usbSerial);
+await Promise.all([...document.fonts].map(font => font.load()));
+globalThis.preview = { scenario, platform, storage };
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App platform={platform} />);
