@@ -79,11 +79,11 @@ function UsbCable({ isPluggedIn }: { isPluggedIn: boolean }): ReactElement {
       <G transform={`translate(${isPluggedIn ? 0 : UNPLUGGED_OFFSET} 0)`}>
         <Path
           d="M260 221c42 0 36-36 38-58s14-38 52-38h350"
-          stroke={palette.secondaryText}
+          stroke={palette.strongBorder}
           strokeWidth={7}
         />
         <Rect x={208} y={214} width={18} height={14} rx={3} fill={palette.strongBorder} />
-        <Rect x={222} y={209} width={42} height={24} rx={7} fill={palette.text} />
+        <Rect x={222} y={209} width={42} height={24} rx={7} fill={palette.secondaryText} />
       </G>
     </Svg>
   );
