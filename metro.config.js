@@ -1,11 +1,10 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this variable, so a transform cached with another value must not be reused.
+  cacheVersion: `server-url:${process.env.SNUGPOINT_SERVER_URL}`,
+  resolver: {
+    // Thousands of files that no bundle imports, which Metro would otherwise crawl and watch.
+    blockList: [/[\\/]\.(output|venv)[\\/]/],
+  },
+});
