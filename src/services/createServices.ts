@@ -10,11 +10,13 @@ import { KeepAwakeService } from './KeepAwakeService';
 import type { ServiceContext } from './ServiceContext';
 import { runInBackground, type ServiceEvents } from './serviceEvents';
 import { SettingsService } from './SettingsService';
+import { SetupService } from './SetupService';
 import { ToolRecordService } from './ToolRecordService';
 import { ToolWriteService } from './ToolWriteService';
 
 export interface Services extends ServiceContext {
   toolRecordService: ToolRecordService;
+  setupService: SetupService;
 }
 
 /** Opens the phone's storage and starts every service. */
@@ -23,6 +25,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const services: Services = {
     ...context,
     toolRecordService: new ToolRecordService(context),
+    setupService: new SetupService(context),
   };
   // Last, so that every service has registered its listeners.
   runInBackground(context.events, context.toolWriteService.recoverPendingWrites());

@@ -7,6 +7,7 @@ import { Tag } from '@/components/common/Tag';
 import { HeaderBar } from '@/components/layout/HeaderBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { LockedToolBanner } from '@/components/tool/LockedToolBanner';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { GAP } from '@/theme/metrics';
 
@@ -31,6 +32,7 @@ export function ToolHomeScreen(): ReactElement {
       <ScreenScrollView>
         <ToolHero />
         {/* Each notice renders only while it applies. */}
+        <LockedToolBanner />
         <View style={styles.cards}>{/* Two to a line. */}</View>
         <HomeTiles />
       </ScreenScrollView>
