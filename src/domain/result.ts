@@ -65,6 +65,19 @@ export type StepResult = z.infer<typeof stepResultSchema>;
 /** Identifies a result within one tool. */
 export type ResultKey = Pick<Result, 'counterEpoch' | 'cycleNumber'>;
 
+/** Selects stored results of one tool. An absent field does not restrict them. */
+export interface ResultFilter {
+  toolSerial: string;
+  /** Inclusive. */
+  startAt?: number;
+  /** Exclusive. */
+  endAt?: number;
+  psetSlot?: number;
+  psetRevision?: string;
+  /** `nok` is every status but `ok`. */
+  outcome?: 'ok' | 'nok';
+}
+
 export interface CurveSample {
   timeMs: number;
   /** 0 where the result's angle starts to count, negative before. */
@@ -78,4 +91,9 @@ export function hasReachedFinalStep(result: Result): boolean {
 
 export function formatResultKey(key: ResultKey): string {
   return `${key.counterEpoch}:${key.cycleNumber}`;
+}
+
+/** Orders by the tool's counter, because its clock can be set back. */
+export function compareNewestFirst(first: ResultKey, second: ResultKey): number {
+  return second.counterEpoch - first.counterEpoch || second.cycleNumber - first.cycleNumber;
 }

@@ -1,1 +1,31 @@
-export const CREATE_RESULTS: string[] = [];
+export const CREATE_RESULTS = [
+  // `detail` is JSON with the fields that no query filters on: limits, failedLimits, steps, batch.
+  `CREATE TABLE results (
+    toolSerial TEXT NOT NULL,
+    counterEpoch INTEGER NOT NULL,
+    cycleNumber INTEGER NOT NULL,
+    at INTEGER NOT NULL,
+    psetSlot INTEGER NOT NULL,
+    psetName TEXT NOT NULL,
+    psetRevision TEXT NOT NULL,
+    torque REAL NOT NULL,
+    angle REAL NOT NULL,
+    speedRpm INTEGER NOT NULL,
+    status TEXT NOT NULL,
+    errorCode TEXT,
+    stepCount INTEGER NOT NULL,
+    failedStepIndex INTEGER,
+    hasReachedFinalStep INTEGER NOT NULL,
+    detail TEXT NOT NULL,
+    PRIMARY KEY (toolSerial, counterEpoch, cycleNumber)
+  ) STRICT, WITHOUT ROWID`,
+  // Both indexes cover the statistics queries, which therefore never read the wide rows.
+  `CREATE INDEX results_by_time ON results (
+    toolSerial, at, psetSlot, psetRevision,
+    status, failedStepIndex, hasReachedFinalStep, torque, angle
+  )`,
+  `CREATE INDEX results_by_revision ON results (
+    toolSerial, psetSlot, psetRevision, counterEpoch, cycleNumber, at,
+    status, failedStepIndex, hasReachedFinalStep, torque, angle
+  )`,
+];
