@@ -7,6 +7,7 @@ import { ConnectionService } from './ConnectionService';
 import { DraftService } from './DraftService';
 import { ExportService } from './ExportService';
 import { KeepAwakeService } from './KeepAwakeService';
+import { ResultService } from './results/ResultService';
 import type { ServiceContext } from './ServiceContext';
 import { runInBackground, type ServiceEvents } from './serviceEvents';
 import { SettingsService } from './SettingsService';
@@ -17,6 +18,7 @@ import { ToolWriteService } from './ToolWriteService';
 export interface Services extends ServiceContext {
   toolRecordService: ToolRecordService;
   setupService: SetupService;
+  resultService: ResultService;
 }
 
 /** Opens the phone's storage and starts every service. */
@@ -26,6 +28,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     ...context,
     toolRecordService: new ToolRecordService(context),
     setupService: new SetupService(context),
+    resultService: new ResultService(context),
   };
   // Last, so that every service has registered its listeners.
   runInBackground(context.events, context.toolWriteService.recoverPendingWrites());
