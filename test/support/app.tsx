@@ -3,24 +3,35 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
+import type { Platform } from '@/platform/platform';
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { FakePhone } from '@test/fakes/FakePhone';
 
 type Name = string | RegExp;
 
+const PHONE_WINDOW = { width: 390, height: 844 };
+
 /** Long enough for queries and sheet animations to finish. */
 const SETTLE_DURATION_MS = 50;
 
-/** Calling it again for the same phone, after `screen.unmount()`, is an app restart. */
-export async function renderApp(phone: FakePhone, windowSize = { width: 390, height: 844 }) {
-  const platform = await phone.startAppProcess();
-  const insets = { top: 24, bottom: 16, left: 0, right: 0 };
+export function createWindowMetrics(windowSize = PHONE_WINDOW) {
+  return {
+    insets: { top: 24, bottom: 16, left: 0, right: 0 },
+    frame: { x: 0, y: 0, ...windowSize },
+  };
+}
+
+export async function mountApp(platform: Platform, windowSize = PHONE_WINDOW) {
   render(
-    <SafeAreaProvider initialMetrics={{ insets, frame: { x: 0, y: 0, ...windowSize } }}>
+    <SafeAreaProvider initialMetrics={createWindowMetrics(windowSize)}>
       <App platform={platform} />
     </SafeAreaProvider>,
   );
   await settleScreen();
+}
+
+export async function renderApp(phone: FakePhone, windowSize = PHONE_WINDOW) {
+  await mountApp(await phone.startAppProcess(), windowSize);
 }
 
 /** Stops on Tool Home. */
