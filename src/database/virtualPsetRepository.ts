@@ -1,0 +1,32 @@
+import type { VirtualPset } from '@/domain/pset';
+
+import type { SqlExecutor } from './Database';
+import { replaceRow } from './insertRow';
+
+type VirtualPsetRow = Omit<VirtualPset, 'pset'> & { pset: string };
+
+/** Most recently saved first. */
+export async function listVirtualPsets(executor: SqlExecutor): Promise<VirtualPset[]> {
+  const rows = await executor.execute<VirtualPsetRow>(
+    'SELECT * FROM virtual_psets ORDER BY updatedAt DESC, rowid DESC',
+  );
+  return rows.map(parseVirtualPsetRow);
+}
+
+export async function findVirtualPset(
+  executor: SqlExecutor,
+  id: string,
+): Promise<VirtualPset | null> {
+  const sql = 'SELECT * FROM virtual_psets WHERE id = ?';
+  const [row] = await executor.execute<VirtualPsetRow>(sql, [id]);
+  return row ? parseVirtualPsetRow(row) : null;
+}
+
+export function saveVirtualPset(executor: SqlExecutor, virtualPset: VirtualPset): Promise<void> {
+  const row: VirtualPsetRow = { ...virtualPset, pset: JSON.stringify(virtualPset.pset) };
+  return replaceRow(executor, 'virtual_psets', row);
+}
+
+function parseVirtualPsetRow(row: VirtualPsetRow): VirtualPset {
+  return { ...row, pset: JSON.parse(row.pset) };
+}

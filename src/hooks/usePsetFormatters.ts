@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PsetSetting } from '@/domain/psetDiff';
+import { type Parameter, PARAMETER_QUANTITIES } from '@/domain/psetParameters';
+import type { TorqueUnit } from '@/domain/units';
+
+import { useFormatters } from './useFormatters';
+
+interface FieldPath {
+  field: Parameter | PsetSetting | 'steps';
+  stepIndex?: number;
+}
+
+export interface PsetFormatters {
+  /** "Torque min", or "Step 2 · Torque min". */
+  formatFieldName(path: FieldPath): string;
+  /** 12.0, 90° or 600. */
+  formatValue(parameter: Parameter, value: number): string;
+  /** The unit that follows `formatValue`; empty for an angle or a count. */
+  getUnit(parameter: Parameter): string;
+  /** 12.0 N·m, 90° or 600 rpm. */
+  formatValueWithUnit(parameter: Parameter, value: number): string;
+  /** True if two different values would be displayed as the same number. */
+  isDifferenceHidden(parameter: Parameter, left: number, right: number): boolean;
+}
+
+/** `torqueUnit` defaults to the unit chosen in Settings. */
+export function usePsetFormatters(torqueUnit?: TorqueUnit): PsetFormatters {
+  const { t } = useTranslation(['psets', 'common']);
+  const formatters = useFormatters(torqueUnit);
+
+  return useMemo(() => {
+    function formatFieldName({ field, stepIndex }: FieldPath): string {
+      if (stepIndex === undefined) {
+        return t(`fields.${field}`);
+      }
+      return field === 'steps'
+        ? t('step', { number: stepIndex + 1 })
+        : t('stepField', { number: stepIndex + 1, field: t(`fields.${field}`) });
+    }
+
+    function formatValue(parameter: Parameter, value: number): string {
+      switch (PARAMETER_QUANTITIES[parameter]) {
+        case 'torque':
+          return formatters.formatTorque(value);
+        case 'angle':
+          return formatters.formatAngle(value);
+        default:
+          return formatters.formatNumber(value);
+      }
+    }
+
+    function getUnit(parameter: Parameter): string {
+      switch (PARAMETER_QUANTITIES[parameter]) {
+        case 'torque':
+          return formatters.torqueSymbol;
+        case 'speed':
+          return t('common:units.rpm');
+        case 'milliseconds':
+          return t('common:units.milliseconds');
+        case 'seconds':
+          return t('common:units.seconds');
+        default:
+          return '';
+      }
+    }
+
+    return {
+      formatFieldName,
+      formatValue,
+      getUnit,
+      formatValueWithUnit: (parameter, value) =>
+        `${formatValue(parameter, value)}\u00A0${getUnit(parameter)}`.trim(),
+      isDifferenceHidden: (parameter, left, right) =>
+        left !== right && formatValue(parameter, left) === formatValue(parameter, right),
+    };
+  }, [t, formatters]);
+}

@@ -1,0 +1,62 @@
+import { AppError } from '@/domain/appError';
+import type { AuditDetail } from '@/domain/audit';
+import type { Pset, ToolPset } from '@/domain/pset';
+import { validatePset } from '@/domain/psetValidation';
+import { findToolPset, type ToolState } from '@/domain/tool';
+
+import type { ServiceContext } from './ServiceContext';
+
+/**
+ * Changes a tool's slots. Each method takes the reading that the user saw as `tool`: the write
+ * is refused if another tool is connected, or if the slot's revision has changed since.
+ */
+export class PsetService {
+  constructor(private readonly context: ServiceContext) {}
+
+  async writePset(tool: ToolState, slot: number, pset: Pset): Promise<void> {
+    const { toolWriteService } = this.context;
+    const toolSerial = tool.info.serial;
+    const current = findToolPset(tool, slot);
+    const previous = current?.pset ?? null;
+    const detail: AuditDetail = { kind: 'write_pset', slot, previous, next: pset };
+
+    const [error] = validatePset(pset, tool.info.ranges).errors;
+    if (error) {
+      await toolWriteService.recordRefusal({ toolSerial, detail }, 'pset_invalid');
+      throw new AppError('pset_invalid', `${error.field} is invalid: ${error.code}`);
+    }
+    const expectedRevision = current?.revision ?? null;
+    await toolWriteService.runAuditedWrite({
+      toolSerial,
+      detail,
+      send: client => client.sendWrite('write_pset', { slot, pset, expectedRevision }),
+    });
+  }
+
+  async clearSlot(tool: ToolState, slot: number): Promise<void> {
+    const { pset, revision } = getToolPset(tool, slot);
+    await this.context.toolWriteService.runAuditedWrite({
+      toolSerial: tool.info.serial,
+      detail: { kind: 'clear_slot', slot, previous: pset },
+      send: client => client.sendWrite('clear_slot', { slot, expectedRevision: revision }),
+    });
+  }
+
+  async setActiveSlot(tool: ToolState, slot: number): Promise<void> {
+    const { pset, revision } = getToolPset(tool, slot);
+    const previousSlot = tool.status.activeSlot;
+    await this.context.toolWriteService.runAuditedWrite({
+      toolSerial: tool.info.serial,
+      detail: { kind: 'set_active_slot', previousSlot, slot, psetName: pset.name },
+      send: client => client.sendWrite('set_active_slot', { slot, expectedRevision: revision }),
+    });
+  }
+}
+
+function getToolPset(tool: ToolState, slot: number): ToolPset {
+  const toolPset = findToolPset(tool, slot);
+  if (!toolPset) {
+    throw new Error(`Slot ${slot} of ${tool.info.serial} is empty`);
+  }
+  return toolPset;
+}
