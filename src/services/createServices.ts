@@ -8,14 +8,18 @@ import { DraftService } from './DraftService';
 import { ExportService } from './ExportService';
 import { KeepAwakeService } from './KeepAwakeService';
 import { ResultService } from './results/ResultService';
+import { PsetService } from './PsetService';
 import type { ServiceContext } from './ServiceContext';
 import { runInBackground, type ServiceEvents } from './serviceEvents';
 import { SettingsService } from './SettingsService';
 import { SetupService } from './SetupService';
 import { ToolRecordService } from './ToolRecordService';
 import { ToolWriteService } from './ToolWriteService';
+import { VirtualPsetService } from './VirtualPsetService';
 
 export interface Services extends ServiceContext {
+  psetService: PsetService;
+  virtualPsetService: VirtualPsetService;
   toolRecordService: ToolRecordService;
   setupService: SetupService;
   resultService: ResultService;
@@ -26,6 +30,8 @@ export async function createServices(platform: Platform): Promise<Services> {
   const context = await createServiceContext(platform);
   const services: Services = {
     ...context,
+    psetService: new PsetService(context),
+    virtualPsetService: new VirtualPsetService(context),
     toolRecordService: new ToolRecordService(context),
     setupService: new SetupService(context),
     resultService: new ResultService(context),
