@@ -4,6 +4,7 @@ import initSqlJs from 'sql.js';
 
 import type { ExternalFile } from '@/platform/files';
 import type { Platform } from '@/platform/platform';
+import { MemoryCloud } from '@dev/cloud/MemoryCloud';
 import { createExternalFile } from '@dev/platform/memoryExternalFile';
 import { getFileName, MemoryFileStore } from '@dev/platform/MemoryFileStore';
 import { createMemoryZipArchiver } from '@dev/platform/memoryZipArchiver';
@@ -22,6 +23,7 @@ interface SharedFileContent {
 /** A phone's hardware and storage. It outlives the app, so that a test can restart the app. */
 export class FakePhone {
   readonly fileStore = new MemoryFileStore();
+  readonly cloud = new MemoryCloud();
   readonly storedItems = new Map<string, string>();
   readonly secrets = new Map<string, string>();
   readonly sharedFiles: SharedFileContent[] = [];
@@ -50,12 +52,14 @@ export class FakePhone {
     await this.appProcess?.kill();
     this.isScreenKeptAwake = false;
     this.events.events = {};
+    this.cloud.server.socketListeners.clear();
     this.appProcess = new FakeAppProcess(this.createPlatform());
     return this.appProcess.platform;
   }
 
   setOnline(isOnline: boolean) {
     this.isOnline = isOnline;
+    this.cloud.setFault(isOnline ? null : 'offline');
     this.events.emit('connectionChanged', isOnline);
   }
 
@@ -83,6 +87,7 @@ export class FakePhone {
         deleteSecret: async key => void this.secrets.delete(key),
       },
       fileStore: this.fileStore,
+      fileDownloader: this.cloud.createFileDownloader(this.fileStore),
       filePicker: { pickFile: async () => this.pickedFile },
       incomingFiles: { onFileOpened: listener => this.events.on('fileOpened', listener) },
       zipArchiver: createMemoryZipArchiver(this.fileStore),
@@ -105,6 +110,7 @@ export class FakePhone {
         systemVersion: '16',
         getLanguageTags: () => this.languageTags,
       },
+      cloud: this.cloud,
     };
   }
 
