@@ -3,12 +3,15 @@ import { createNanoEvents } from 'nanoevents';
 import { openDatabase } from '@/database/openDatabase';
 import type { Platform } from '@/platform/platform';
 
+import { AccountService } from './cloud/AccountService';
+import { CatalogueService } from './cloud/CatalogueService';
+import { SyncService } from './cloud/SyncService';
 import { ConnectionService } from './ConnectionService';
 import { DraftService } from './DraftService';
 import { ExportService } from './ExportService';
 import { KeepAwakeService } from './KeepAwakeService';
-import { ResultService } from './results/ResultService';
 import { PsetService } from './PsetService';
+import { ResultService } from './results/ResultService';
 import type { ServiceContext } from './ServiceContext';
 import { runInBackground, type ServiceEvents } from './serviceEvents';
 import { SettingsService } from './SettingsService';
@@ -18,6 +21,9 @@ import { ToolWriteService } from './ToolWriteService';
 import { VirtualPsetService } from './VirtualPsetService';
 
 export interface Services extends ServiceContext {
+  accountService: AccountService;
+  catalogueService: CatalogueService;
+  syncService: SyncService;
   psetService: PsetService;
   virtualPsetService: VirtualPsetService;
   toolRecordService: ToolRecordService;
@@ -28,8 +34,12 @@ export interface Services extends ServiceContext {
 /** Opens the phone's storage and starts every service. */
 export async function createServices(platform: Platform): Promise<Services> {
   const context = await createServiceContext(platform);
+  const accountService = await AccountService.load(context);
   const services: Services = {
     ...context,
+    accountService,
+    catalogueService: await CatalogueService.load(context),
+    syncService: new SyncService(context, accountService),
     psetService: new PsetService(context),
     virtualPsetService: new VirtualPsetService(context),
     toolRecordService: new ToolRecordService(context),
