@@ -1,8 +1,7 @@
 // Independent of the app's validation, so that a fault there shows as a rejected write.
-import { planSteps, type StepPlan } from '@dev/simulator/rundown/stepPlan';
-
 import type { Pset } from '@/domain/pset';
 import type { ToolRanges } from '@/domain/toolModel';
+import { planSteps, type StepPlan } from '@dev/simulator/rundown/stepPlan';
 
 import { rejectUnless } from './commandContext';
 

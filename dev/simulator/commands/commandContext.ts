@@ -1,6 +1,3 @@
-import type { ToolFaults } from '@dev/simulator/tool/ToolFaults';
-import type { ToolMemory } from '@dev/simulator/tool/toolMemory';
-import type { ToolStorage } from '@dev/simulator/tool/ToolStorage';
 import type { Emitter } from 'nanoevents';
 
 import type { RejectionCode } from '@/domain/appError';
@@ -10,6 +7,9 @@ import type { LogKind } from '@/domain/toolLog';
 import type { ToolModel } from '@/domain/toolModel';
 import type { Frame } from '@/protocol/frame';
 import type { Command, CommandRequest, CommandResponse } from '@/protocol/messages';
+import type { ToolFaults } from '@dev/simulator/tool/ToolFaults';
+import type { ToolMemory } from '@dev/simulator/tool/toolMemory';
+import type { ToolStorage } from '@dev/simulator/tool/ToolStorage';
 
 export interface ToolEvents {
   change(): void;

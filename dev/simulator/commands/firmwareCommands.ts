@@ -1,9 +1,9 @@
-import { TOOL_ERROR_CODES } from '@dev/simulator/errorCodes';
-import type { ToolFaults } from '@dev/simulator/tool/ToolFaults';
-import type { StoredImage, ToolMemory } from '@dev/simulator/tool/toolMemory';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { CommandRequest } from '@/protocol/messages';
+import { TOOL_ERROR_CODES } from '@dev/simulator/errorCodes';
+import type { ToolFaults } from '@dev/simulator/tool/ToolFaults';
+import type { StoredImage, ToolMemory } from '@dev/simulator/tool/toolMemory';
 
 import {
   type CommandContext,

@@ -1,7 +1,7 @@
-import type { ToolMemory } from '@dev/simulator/tool/toolMemory';
 import Papa from 'papaparse';
 
 import type { LogKind } from '@/domain/toolLog';
+import type { ToolMemory } from '@dev/simulator/tool/toolMemory';
 
 const COLUMNS: Record<LogKind, string[]> = {
   result: ['time', 'cycle', 'pset', 'torque_nm', 'angle_deg', 'speed_rpm', 'status', 'error_code'],

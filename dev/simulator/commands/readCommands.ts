@@ -1,11 +1,11 @@
-import { generateCurve } from '@dev/simulator/rundown/curve';
-import { getPsetRevision } from '@dev/simulator/tool/psetRevision';
-import { getOldestCycleNumber, type ToolMemory } from '@dev/simulator/tool/toolMemory';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { encodeCurve } from '@/protocol/curveCodec';
 import { type IdempotentCommand, PROTOCOL_VERSION } from '@/protocol/messages';
+import { generateCurve } from '@dev/simulator/rundown/curve';
+import { getPsetRevision } from '@dev/simulator/tool/psetRevision';
+import { getOldestCycleNumber, type ToolMemory } from '@dev/simulator/tool/toolMemory';
 
 import { type CommandHandlers, rejectUnless } from './commandContext';
 import { formatLog } from './formatLog';

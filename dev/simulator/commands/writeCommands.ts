@@ -1,11 +1,11 @@
-import { getPsetRevision } from '@dev/simulator/tool/psetRevision';
-import type { ToolStorage } from '@dev/simulator/tool/ToolStorage';
 import isEqual from 'fast-deep-equal';
 
 import { FACTORY_CONFIGURATION } from '@/domain/configuration';
 import { type Pset, SLOTS } from '@/domain/pset';
 import { hasWifi, type ToolModel } from '@/domain/toolModel';
 import type { CommandRequest, WriteCommand } from '@/protocol/messages';
+import { getPsetRevision } from '@dev/simulator/tool/psetRevision';
+import type { ToolStorage } from '@dev/simulator/tool/ToolStorage';
 
 import { checkPset } from './checkPset';
 import { type CommandHandlers, rejectUnless, type Session } from './commandContext';

@@ -1,11 +1,11 @@
-import { parseRequest, type Request } from '@dev/simulator/commands/CommandProcessor';
-import type { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { Result } from '@/domain/result';
 import type { Unsubscribe } from '@/platform/unsubscribe';
 import type { SerialPort, SerialPortListener } from '@/platform/usbSerial';
 import { EMPTY_TAIL, encodeFrame, type Frame, FrameDecoder } from '@/protocol/frame';
+import { parseRequest, type Request } from '@dev/simulator/commands/CommandProcessor';
+import type { SimulatedTool } from '@dev/simulator/SimulatedTool';
 
 import { LinkChannel, type LinkOptions } from './LinkChannel';
 import { applyFrameFaults, applyOutputFaults, USB_PACKET_SIZE } from './streamFaults';

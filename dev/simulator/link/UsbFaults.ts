@@ -1,8 +1,8 @@
-import type { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { randomLcg } from 'd3-random';
 
 import type { ToolInfo } from '@/domain/tool';
 import { type Command, COMMANDS, WRITE_COMMANDS } from '@/protocol/messages';
+import type { SimulatedTool } from '@dev/simulator/SimulatedTool';
 
 /** Android reports an unplug both as a read error and as a detach event, in either order. */
 export type DetachOrder = 'read_error_first' | 'detach_event_first';

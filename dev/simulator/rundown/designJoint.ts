@@ -1,5 +1,5 @@
 // A real Pset is written for its joint. The simulator derives the joint from the Pset instead.
-import type { JointDesign, JointSegment } from './joint';
+import { type JointDesign, type JointSegment, SLOPE_DEVIATION } from './joint';
 import { getOvershootAngle, getTurnAngle } from './motion';
 import { getTargetAngle, type StepPlan } from './stepPlan';
 
@@ -8,7 +8,6 @@ const MIN_RUN_DOWN_ANGLE = 360;
 const SEAT_ANGLE_DEVIATION_SHARE = 1 / 30;
 const MEDIUM_JOINT_ANGLE = 120;
 const DRAG_SHARE = 0.02;
-const SLOPE_DEVIATION = 0.05;
 /** The shares of a torque step's available rotation that are spent before and after seating. */
 const RUN_DOWN_SHARE = 0.5;
 const TIGHTENING_SHARE = 0.35;
@@ -32,14 +31,15 @@ export function designJoint(steps: StepPlan[]): JointDesign {
   const runDownAngle = getRunDownAngle(seatingStep, leadingAngle);
   const prevailingStep = leadingSteps.find(step => step.type === 'prevailing');
   const dragTorque = prevailingStep
-    ? getEndTorque(prevailingStep, 0, [])
+    ? getEndTorque(prevailingStep, 0, leadingSteps)
     : DRAG_SHARE * getEndTorque(seatingStep, 0, []);
+  const segments = designSegments(tighteningSteps, dragTorque);
   return {
     dragTorque,
     seatAngle: leadingAngle + runDownAngle,
-    segments: designSegments(tighteningSteps, dragTorque),
+    segments,
     seatAngleDeviation: runDownAngle * SEAT_ANGLE_DEVIATION_SHARE,
-    slopeDeviation: Math.min(SLOPE_DEVIATION, getSlopeRange(seatingStep) / DEVIATIONS_PER_RANGE),
+    scatterScale: getScatterScale(seatingStep, segments),
   };
 }
 
@@ -65,23 +65,26 @@ function designSegments(steps: StepPlan[], dragTorque: number): JointSegment[] {
   steps.forEach((step, index) => {
     const laterSteps = steps.slice(index + 1);
     const endTorque = getEndTorque(step, startTorque, laterSteps);
-    const torqueRise = endTorque - startTorque;
-    if (torqueRise > 0) {
+    if (endTorque > startTorque) {
+      const isFinalStep = laterSteps.length === 0;
       const slope =
         getSpecifiedSlope(step, startTorque, endTorque) ??
-        chooseSlope(step, startTorque, endTorque, laterSteps.length === 0);
-      segments.push({ angle: torqueRise / slope, torqueRise });
-      startTorque = endTorque;
+        chooseSlope(step, startTorque, endTorque, isFinalStep);
+      // The next segment may be much steeper, so overshoot must end before it.
+      const overshootAngle = isFinalStep ? 0 : getOvershootAngle(step.finalSpeedRpm);
+      const angle = (endTorque - startTorque) / slope + overshootAngle;
+      segments.push({ angle, torqueRise: angle * slope });
+      startTorque += angle * slope;
     }
   });
   return segments;
 }
 
-/** The target torque, or else the middle of the range that this and the later steps allow. */
-function getEndTorque(step: StepPlan, startTorque: number, laterSteps: StepPlan[]): number {
+/** The target torque, or else the middle of the range that `step` and `otherSteps` allow. */
+function getEndTorque(step: StepPlan, startTorque: number, otherSteps: StepPlan[]): number {
   const lowerBound = Math.max(step.limits.torqueMin ?? 0, startTorque);
   const upperBound = Math.min(
-    ...[step, ...laterSteps].map(
+    ...[step, ...otherSteps].map(
       ({ limits }) => limits.torqueTarget ?? limits.torqueMax ?? Infinity,
     ),
   );
@@ -111,6 +114,14 @@ function chooseSlope(
   const minSlope =
     (endTorque - startTorque) / (TIGHTENING_SHARE * getAvailableAngle(step, step.finalSpeedRpm));
   return Math.max(minSlope, Math.min(endTorque / MEDIUM_JOINT_ANGLE, maxSlope));
+}
+
+/** Narrow limits, or a segment much steeper than the previous one, imply consistent parts. */
+function getScatterScale(seatingStep: StepPlan, segments: JointSegment[]): number {
+  const slopes = segments.map(({ angle, torqueRise }) => torqueRise / angle);
+  const slopeRatios = slopes.map((slope, index) => slope / (slopes[index + 1] ?? slope));
+  const maxSlopeDeviation = getSlopeRange(seatingStep) / DEVIATIONS_PER_RANGE;
+  return Math.min(1, maxSlopeDeviation / SLOPE_DEVIATION, ...slopeRatios);
 }
 
 /** The relative width of the range of slopes that keeps the monitored value inside its limits. */

@@ -1,3 +1,6 @@
+/** The usual standard deviation of a joint's slope, relative to the slope. */
+export const SLOPE_DEVIATION = 0.05;
+
 /** A linear part of a joint's torque-angle characteristic. */
 export interface JointSegment {
   angle: number;
@@ -13,11 +16,11 @@ export interface Joint {
   segments: JointSegment[];
 }
 
-/** A joint's nominal values, and their standard deviations from one fastener to the next. */
+/** A joint's nominal values, and their scatter from one fastener to the next. */
 export interface JointDesign extends Joint {
   seatAngleDeviation: number;
-  /** Relative to the slope. */
-  slopeDeviation: number;
+  /** Scales the usual scatter of the slope and of the shut-off point. At most 1. */
+  scatterScale: number;
 }
 
 export function getNominalTorque(joint: Joint): number {
@@ -31,7 +34,7 @@ export function scaleSlope<Scaled extends Joint>(joint: Scaled, factor: number):
 
 /** Draws one fastener. `drawDeviate` returns standard normal values. */
 export function sampleJoint(design: JointDesign, drawDeviate: () => number): Joint {
-  const { seatAngleDeviation, slopeDeviation, ...joint } = design;
+  const { seatAngleDeviation, scatterScale, ...joint } = design;
   const seatAngle = joint.seatAngle + seatAngleDeviation * drawDeviate();
-  return scaleSlope({ ...joint, seatAngle }, 1 + slopeDeviation * drawDeviate());
+  return scaleSlope({ ...joint, seatAngle }, 1 + scatterScale * SLOPE_DEVIATION * drawDeviate());
 }

@@ -38,7 +38,7 @@ export const JOINT_FAULTS = {
   },
   /** Angle low. Plain Torque Control passes it. */
   bottomed_out: joint => ({ joint: scaleSlope({ ...joint, seatAngle: 0.8 * joint.seatAngle }, 5) }),
-  /** Angle high. Plain Torque Control passes it. */
+  /** Angle high; also torque low if a narrow angle maximum stops the tool early. */
   oily_thread: joint => ({ joint: scaleSlope(joint, 0.6) }),
   /** Torque high under every strategy: overshoot alone carries the torque past its maximum. */
   seized_thread: (joint, steps) => {

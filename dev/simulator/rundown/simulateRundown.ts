@@ -1,7 +1,6 @@
-import { TOOL_ERROR_CODES, type ToolErrorCode } from '@dev/simulator/errorCodes';
-
 import { roundDecimal } from '@/domain/decimal';
 import type { FailedLimit, Result, ResultStatus, StepResult } from '@/domain/result';
+import { TOOL_ERROR_CODES, type ToolErrorCode } from '@dev/simulator/errorCodes';
 
 import type { CurveParameters } from './curve';
 import { type Measurement, type RundownConditions, Spindle } from './Spindle';

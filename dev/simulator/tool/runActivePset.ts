@@ -1,3 +1,7 @@
+import { randomLcg, randomNormal } from 'd3-random';
+
+import { roundDecimal } from '@/domain/decimal';
+import type { Result } from '@/domain/result';
 import { TOOL_ERROR_CODES } from '@dev/simulator/errorCodes';
 import { designJoint } from '@dev/simulator/rundown/designJoint';
 import { sampleJoint } from '@dev/simulator/rundown/joint';
@@ -5,10 +9,6 @@ import { JOINT_FAULTS, type JointFault } from '@dev/simulator/rundown/jointFault
 import { simulateRundown } from '@dev/simulator/rundown/simulateRundown';
 import type { RundownConditions } from '@dev/simulator/rundown/Spindle';
 import { planSteps, type StepPlan } from '@dev/simulator/rundown/stepPlan';
-import { randomLcg, randomNormal } from 'd3-random';
-
-import { roundDecimal } from '@/domain/decimal';
-import type { Result } from '@/domain/result';
 
 import { getPsetRevision } from './psetRevision';
 import { appendBounded, type ToolMemory } from './toolMemory';
@@ -57,10 +57,11 @@ function drawConditions(memory: ToolMemory, slot: number, steps: StepPlan[]): Ru
     const deviate = drawNormal();
     return Math.abs(deviate) <= MAX_DEVIATE ? deviate : drawDeviate();
   }
+  const design = memory.jointsBySlot[slot] ?? designJoint(steps);
   const conditions = {
-    joint: sampleJoint(memory.jointsBySlot[slot] ?? designJoint(steps), drawDeviate),
+    joint: sampleJoint(design, drawDeviate),
     gain: memory.sensorGain * memory.calibration.calibrationFactor,
-    shutOffDeviate: drawDeviate(),
+    shutOffDeviate: design.scatterScale * drawDeviate(),
     interruption: null,
   };
   memory.seed = random();

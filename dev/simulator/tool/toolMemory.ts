@@ -1,10 +1,9 @@
-import type { CurveParameters } from '@dev/simulator/rundown/curve';
-import type { JointDesign } from '@dev/simulator/rundown/joint';
-import { getDefaultPset } from '@dev/simulator/samplePsets';
-
 import { FACTORY_CONFIGURATION, type ToolConfiguration } from '@/domain/configuration';
 import type { Result } from '@/domain/result';
 import type { ToolCalibration, ToolInfo, ToolStatus } from '@/domain/tool';
+import type { CurveParameters } from '@dev/simulator/rundown/curve';
+import type { JointDesign } from '@dev/simulator/rundown/joint';
+import { getDefaultPset } from '@dev/simulator/samplePsets';
 
 /** The part of a tool's memory that its creator chooses. */
 interface ToolProperties {
