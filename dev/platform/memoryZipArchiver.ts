@@ -12,15 +12,15 @@ export function createMemoryZipArchiver(fileStore: MemoryFileStore): ZipArchiver
       await fileStore.writeFile(archivePath, zipSync(Object.fromEntries(files)));
     },
 
-    async getUncompressedSize(archivePath) {
-      let byteCount = 0;
+    async listEntries(archivePath) {
+      const entries: { name: string; byteCount: number }[] = [];
       unzipSync(fileStore.readFile(archivePath), {
         filter(entry) {
-          byteCount += entry.originalSize;
+          entries.push({ name: entry.name, byteCount: entry.originalSize });
           return false;
         },
       });
-      return byteCount;
+      return entries;
     },
 
     async extractArchive(archivePath, outputDirectory) {

@@ -56,8 +56,10 @@ type FirmwareErrorCode =
   | 'firmware_wrong_model'
   | 'firmware_wrong_hardware'
   | 'firmware_listing_mismatch'
+  | 'firmware_in_use'
   | 'battery_unknown'
   | 'upgrade_interrupted'
+  | 'upgrade_not_installed'
   | 'upgrade_stalled';
 
 type CloudErrorCode =

@@ -1,6 +1,6 @@
 import type { AppErrorCode } from './appError';
 import type { GeneralSetup, ToolConfiguration, WifiSettings } from './configuration';
-import type { Pset } from './pset';
+import type { Pset, SlottedPset } from './pset';
 
 export const AUDIT_ACTIONS = [
   'write_pset',
@@ -57,7 +57,9 @@ export type AuditDetail =
       imageSha256: string;
       /** The share of the image that the tool had acknowledged when the attempt ended. */
       sentPercent: number;
-      /** What differed after the reboot from the snapshot taken before the upgrade. */
+      /** What the tool held before the upgrade, if the app could read it. */
+      baseline?: { psets: SlottedPset[]; calibrationFactor: number } | null;
+      /** What differed from `baseline` after the reboot. */
       changedSlots: number[];
       factorChange: { previous: number; next: number } | null;
     };

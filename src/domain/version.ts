@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const versionSchema = z.string().regex(/^\d{1,5}(\.\d{1,5}){0,3}$/);
+export const versionSchema = z.string().regex(/^\d{1,6}(\.\d{1,6}){0,3}$/);
 
 /**
  * Compares dotted versions by numeric segment; a missing segment is 0.

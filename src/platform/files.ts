@@ -43,8 +43,8 @@ export interface FileDownloader {
 export interface ZipArchiver {
   /** Stores each source at the archive's root under its file name. */
   createArchive(sourcePaths: string[], archivePath: string): Promise<void>;
-  /** The sum of the entry sizes that the archive declares. Rejects if the file is not a zip. */
-  getUncompressedSize(archivePath: string): Promise<number>;
+  /** Each entry's name and the uncompressed size that it declares. Rejects if the file is not a zip. */
+  listEntries(archivePath: string): Promise<{ name: string; byteCount: number }[]>;
   extractArchive(archivePath: string, outputDirectory: string): Promise<void>;
 }
 

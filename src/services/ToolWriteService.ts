@@ -48,6 +48,10 @@ export class ToolWriteService {
     private readonly connectionService: ConnectionService,
   ) {
     connectionService.events.on('sessionStarted', client => {
+      // A session between an upgrade's reboots is no evidence of that upgrade's outcome.
+      if (this.isUpgrading) {
+        return;
+      }
       runInBackground(
         events,
         this.writeMutex.runExclusive(() => this.resolveUnconfirmedWrites(client)),

@@ -1,4 +1,4 @@
-import { getUncompressedSize, unzip, zip } from 'react-native-zip-archive';
+import { listContents, unzip, zip } from 'react-native-zip-archive';
 
 import type { FileStore, ZipArchiver } from '@/platform/files';
 
@@ -11,12 +11,13 @@ export function createZipArchiver(fileSystem: FileSystem, fileStore: FileStore):
       await fileStore.deletePath(archivePath);
       await detectFullDisk(fileSystem, zip(sourcePaths, archivePath));
     },
-    async getUncompressedSize(archivePath) {
+    async listEntries(archivePath) {
       // Android would read an empty file as an archive without entries.
       if ((await fileStore.getFileSize(archivePath)) === 0) {
         throw new Error(`${archivePath} is empty, so it is not a zip archive`);
       }
-      return getUncompressedSize(archivePath);
+      const entries = await listContents(archivePath);
+      return entries.map(({ path, size }) => ({ name: path, byteCount: size }));
     },
     extractArchive: (archivePath, outputDirectory) =>
       detectFullDisk(fileSystem, unzip(archivePath, outputDirectory)),
