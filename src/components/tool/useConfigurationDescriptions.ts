@@ -1,0 +1,135 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import type { Change } from '@/components/common/ChangeList';
+import type { GeneralSetup, ToolConfiguration, WifiSettings } from '@/domain/configuration';
+import {
+  diffConfigurations,
+  diffSetup,
+  diffWifi,
+  findSlotPset,
+  type SlotChange,
+} from '@/domain/configurationDiff';
+import { LANGUAGE_NAMES } from '@/domain/language';
+import { TORQUE_UNIT_SYMBOLS } from '@/domain/units';
+import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
+
+import type { ChangeGroup } from './ChangeGroups';
+
+type Translate = TFunction<['setup', 'common', 'psets']>;
+
+interface ConfigurationDescriptions {
+  describeSetupChanges(previous: GeneralSetup, next: GeneralSetup): Change[];
+  describeWifiChanges(previous: WifiSettings | null, next: WifiSettings | null): Change[];
+  /** Omits the groups in which nothing differs. */
+  describeConfigurationChanges(previous: ToolConfiguration, next: ToolConfiguration): ChangeGroup[];
+}
+
+/** Returns the functions that word a configuration's differences in the current language. */
+export function useConfigurationDescriptions(): ConfigurationDescriptions {
+  const { t } = useTranslation(['setup', 'common', 'psets']);
+  const describePsetChanges = useDescribePsetChanges();
+
+  function describeSetupChanges(previous: GeneralSetup, next: GeneralSetup): Change[] {
+    return diffSetup(previous, next).map(field => ({
+      label: t(`fields.${field}`),
+      previous: formatSetupValue(t, previous, field),
+      next: formatSetupValue(t, next, field),
+    }));
+  }
+
+  function describeWifiChanges(previous: WifiSettings | null, next: WifiSettings | null): Change[] {
+    return diffWifi(previous, next).map(field => ({
+      label: t(`fields.${field}`),
+      previous: previous && formatWifiValue(t, previous, field),
+      next: next && formatWifiValue(t, next, field),
+    }));
+  }
+
+  function describeEditedSlot({ slot, previous, next }: SlotChange): ChangeGroup {
+    return {
+      title: t('changes.namedSlot', { slot, name: next?.name }),
+      changes: describePsetChanges(previous, next),
+    };
+  }
+
+  return {
+    describeSetupChanges,
+    describeWifiChanges,
+    describeConfigurationChanges(previous, next) {
+      const { isActiveSlotChanged, slotChanges } = diffConfigurations(previous, next);
+      const editedSlots = slotChanges.filter(change => change.previous && change.next);
+      const addedOrClearedSlots = slotChanges.filter(change => !editedSlots.includes(change));
+      const slotLines = [
+        ...(isActiveSlotChanged ? [describeActiveSlot(t, previous, next)] : []),
+        ...addedOrClearedSlots.map(change => describeAddedOrClearedSlot(t, change)),
+      ];
+      return [
+        { title: t('general.title'), changes: describeSetupChanges(previous.setup, next.setup) },
+        { title: t('wifi.title'), changes: describeWifiChanges(previous.wifi, next.wifi) },
+        { title: t('changes.psets'), changes: slotLines },
+        ...editedSlots.map(describeEditedSlot),
+      ].filter(group => group.changes.length > 0);
+    },
+  };
+}
+
+function formatSetupValue(
+  t: Translate,
+  setup: GeneralSetup,
+  field: keyof GeneralSetup,
+): string | null {
+  switch (field) {
+    case 'toolName':
+      return setup.toolName || null;
+    case 'units':
+      return TORQUE_UNIT_SYMBOLS[setup.units];
+    case 'language':
+      return LANGUAGE_NAMES[setup.language];
+    case 'led':
+    case 'buzzer':
+    case 'lockOnNok':
+      return t(setup[field] ? 'common:on' : 'common:off');
+  }
+}
+
+function formatWifiValue(
+  t: Translate,
+  wifi: WifiSettings,
+  field: keyof WifiSettings,
+): string | null {
+  switch (field) {
+    case 'wifiSecurity':
+      return t(`wifi.security.${wifi.wifiSecurity}`);
+    case 'ipMode':
+      return t(`wifi.ipModes.${wifi.ipMode}`);
+    default:
+      return wifi[field];
+  }
+}
+
+function describeActiveSlot(
+  t: Translate,
+  previous: ToolConfiguration,
+  next: ToolConfiguration,
+): Change {
+  return {
+    label: t('changes.activePset'),
+    previous: formatActiveSlot(t, previous),
+    next: formatActiveSlot(t, next),
+  };
+}
+
+function formatActiveSlot(t: Translate, { activeSlot, psets }: ToolConfiguration): string | null {
+  return activeSlot === null
+    ? null
+    : t('changes.namedSlot', { slot: activeSlot, name: findSlotPset(psets, activeSlot)?.name });
+}
+
+function describeAddedOrClearedSlot(t: Translate, { slot, previous, next }: SlotChange): Change {
+  return {
+    label: t('psets:slotTitle', { slot }),
+    previous: previous?.name ?? t('changes.emptySlot'),
+    next: next?.name ?? t('changes.emptySlot'),
+  };
+}
