@@ -33,6 +33,11 @@ export interface ConnectionState {
   tool: ToolState | null;
 }
 
+/** The handshake of the open session, with the application or the bootloader; otherwise null. */
+export function getSessionInfo({ phase, info }: ConnectionState): ToolInfo | null {
+  return phase === 'connected' || phase === 'bootloader' ? info : null;
+}
+
 interface ConnectionEvents {
   /** `tool` is null if the tool is in its bootloader. */
   sessionStarted(client: ToolClient, tool: ToolState | null): void;

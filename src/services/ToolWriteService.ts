@@ -15,6 +15,7 @@ import {
   createAuditEntry,
   type WriteAttempt,
 } from '@/domain/audit';
+import { addUpgradeChanges } from '@/domain/firmware/upgradeChanges';
 import { verifyWrite } from '@/domain/verifyWrite';
 import type { ToolClient } from '@/protocol/ToolClient';
 
@@ -152,7 +153,8 @@ export class ToolWriteService {
     for (const entry of await listUnconfirmedEntries(this.database, info.serial)) {
       if (info.mode === 'application') {
         const tool = await this.connectionService.refreshTool(info.serial);
-        await this.appendLinkedEntry(entry, verifyWrite(entry.detail, tool));
+        const detail = addUpgradeChanges(entry.detail, tool);
+        await this.appendLinkedEntry({ ...entry, detail }, verifyWrite(detail, tool));
       } else if (entry.detail.kind === 'upgrade') {
         // A bootloader proves that the upgrade did not finish, and can answer nothing else.
         await this.appendLinkedEntry(entry, false);

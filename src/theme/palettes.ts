@@ -23,6 +23,8 @@ export const LIGHT_PALETTE = {
   nokTint: '#FDE8E8',
   warning: '#A14A06',
   warningTint: '#FEF3D7',
+  /** For large shapes, where the text colour `warning` would look brown. */
+  warningFill: '#F59E0B',
   info: '#1D4ED8',
   infoTint: '#E4EDFF',
   violet: '#6D28D9',
