@@ -1,11 +1,10 @@
 import isEqual from 'fast-deep-equal';
 
 import type { AuditDetail } from './audit';
+import { isClockInSync } from './clockOffset';
 import { FACTORY_CONFIGURATION } from './configuration';
 import { findToolPset, getToolConfiguration, type ToolState } from './tool';
 import { compareVersions } from './version';
-
-export const CLOCK_TOLERANCE_MS = 2000;
 
 /** True if `tool`, read after the write, holds what `detail` describes. */
 export function verifyWrite(detail: AuditDetail, tool: ToolState): boolean {
@@ -19,7 +18,7 @@ export function verifyWrite(detail: AuditDetail, tool: ToolState): boolean {
     case 'write_setup':
       return isEqual(tool.setup, detail.next);
     case 'set_clock':
-      return Math.abs(tool.clockOffsetMs) <= CLOCK_TOLERANCE_MS;
+      return isClockInSync(tool.clockOffsetMs);
     case 'unlock':
       return !tool.status.isLocked;
     case 'record_service':

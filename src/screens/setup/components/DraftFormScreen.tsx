@@ -1,0 +1,75 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { useOverlay } from '@/components/overlay/useOverlay';
+import type { DraftFormActions } from '@/screens/setup/useDraftForm';
+
+import { SetupHeader } from './SetupHeader';
+
+interface DraftFormScreenProps {
+  title: string;
+  form: DraftFormActions;
+  children: ReactNode;
+}
+
+/** The frame of a `useDraftForm` form, with Discard and Write. */
+export function DraftFormScreen({
+  title,
+  form: { hasEdits, submitCount, writeAction, discardEdits },
+  children,
+}: DraftFormScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { confirmAction } = useOverlay();
+  // Not shown for new edits: a banner that appeared on the first keystroke would move the field.
+  const [isDraftRestored, setIsDraftRestored] = useState(hasEdits);
+  if (isDraftRestored && !hasEdits) {
+    setIsDraftRestored(false);
+  }
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('draft.discardTitle'),
+      subtitle: t('draft.discardMessage'),
+      confirmLabel: t('discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      discardEdits();
+    }
+  }
+
+  return (
+    <Screen
+      header={<SetupHeader title={title} />}
+      footer={
+        <ActionBar>
+          <Button
+            variant="secondary"
+            label={t('discard')}
+            isDisabled={!hasEdits || writeAction.isPending}
+            onPress={confirmDiscard}
+          />
+          <Button
+            icon="upload"
+            label={t('write')}
+            isDisabled={!hasEdits}
+            isBusy={writeAction.isPending}
+            onPress={writeAction.run}
+          />
+        </ActionBar>
+      }
+    >
+      <ScreenScrollView submitCount={submitCount}>
+        {isDraftRestored && (
+          <Banner tone="warning" icon="pencil-outline" message={t('draft.restored')} />
+        )}
+        {children}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
