@@ -109,3 +109,10 @@ export function createAuditEntry(
     linkedEntryId,
   };
 }
+
+/** True for an upgrade after which a Pset or the calibration factor differed. */
+export function hasUpgradeSideEffects(detail: AuditDetail): boolean {
+  return (
+    detail.kind === 'upgrade' && (detail.changedSlots.length > 0 || detail.factorChange !== null)
+  );
+}

@@ -11,7 +11,7 @@ export const CREATE_AUDIT = [
     toolSerial TEXT NOT NULL,
     action TEXT NOT NULL,
     result TEXT NOT NULL CHECK (result IN ('ok', 'fail')),
-    failureCode TEXT,
+    failureCode TEXT CHECK ((failureCode IS NULL) = (result = 'ok')),
     linkedEntryId TEXT UNIQUE,
     technicianName TEXT,
     at INTEGER NOT NULL,
