@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { defineConfig } from 'vite';
+import { defineConfig, type ProxyOptions } from 'vite';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
 
@@ -8,6 +8,11 @@ const projectDirectory = path.resolve(import.meta.dirname, '../..');
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // Some React Native libraries publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+
+/** Forwards requests and WebSockets to a local `port`, without their first path segment. */
+function createProxy(port: string): ProxyOptions {
+  return { target: `http://127.0.0.1:${port}`, ws: true, rewrite: url => url.replace(/^\/\w+/, '') };
+}
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
@@ -32,5 +37,13 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes },
   },
-  server: { host: '127.0.0.1', port: 5173, strictPort: true },
+  server: {
+    host: '127.0.0.1',
+    port: Number(process.env.SNUGPOINT_PREVIEW_PORT || '5173'),
+    strictPort: true,
+    proxy: {
+      '/api/': createProxy(process.env.SNUGPOINT_API_PORT || '5170'),
+      '/mail/': createProxy(process.env.SNUGPOINT_MAIL_PORT || '5172'),
+    },
+  },
 }));
