@@ -3,15 +3,22 @@ import { AppRegistry } from 'react-native';
 
 import { App } from '@/App';
 import { createNativePlatform } from '@/platform/native/createNativePlatform';
+import { DevPanel } from '@dev/panel/DevPanel';
+import { DevShell } from '@dev/panel/DevShell';
 import { createScenario } from '@dev/simulator/scenarios';
+import { BENCHMARK_LINK } from '@dev/simulator/SimulatedUsb';
 
 import { name as appName } from '../app.json';
 
-const scenario = createScenario('default');
+const scenario = createScenario('default', { link: BENCHMARK_LINK });
 const platform = { ...createNativePlatform('http://localhost:5170'), usbSerial: scenario.usb };
 
 function Root() {
-  return <App platform={platform} />;
+  return (
+    <DevShell panel={<DevPanel scenario={scenario} />}>
+      <App platform={platform} />
+    </DevShell>
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);

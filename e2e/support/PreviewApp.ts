@@ -7,7 +7,8 @@ export class PreviewApp {
   constructor(readonly page: Page) {}
 
   async openApp(parameters: Record<string, string> = {}) {
-    await this.page.goto(`/?${new URLSearchParams({ panel: 'hidden', ...parameters })}`);
+    const query = new URLSearchParams({ panel: 'hidden', link: 'instant', ...parameters });
+    await this.page.goto(`/?${query}`);
     await expect(this.getControl('tab', 'Tool')).toBeVisible();
   }
 
