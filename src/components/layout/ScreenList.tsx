@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { GAP } from '@/theme/metrics';
@@ -8,6 +8,7 @@ import { SCREEN_CONTENT_STYLE } from './screenContentStyle';
 interface ScreenListProps<Item> extends Omit<FlatListProps<Item>, 'ListHeaderComponent'> {
   /** A column of cards that scrolls with the list. */
   header?: ReactNode;
+  ref?: Ref<FlatList<Item>>;
 }
 
 /** A screen's virtualised list. Wrap its rows in `ListCardItem` to draw them as one card. */
