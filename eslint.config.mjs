@@ -29,6 +29,7 @@ const NATIVE_LIBRARIES = {
     '@dr.pogodin/react-native-fs',
     '@op-engineering/op-sqlite',
     '@react-native-async-storage/*',
+    '@react-native-community/datetimepicker',
     '@react-native-community/netinfo',
     '@react-native-documents/*',
     '@sayem314/*',

@@ -7,6 +7,7 @@ import { createMemoryZipArchiver } from '@dev/platform/memoryZipArchiver';
 import type { SqlJsDatabase } from '@dev/platform/SqlJsDatabase';
 
 import { version } from '../../package.json';
+import { datePicker } from './browserDatePicker';
 import {
   createFileDownloader,
   createFilePicker,
@@ -54,6 +55,7 @@ export async function createPreviewPlatform(
     incomingFiles: createIncomingFiles(fileStore),
     zipArchiver: createMemoryZipArchiver(fileStore),
     shareSheet: createShareSheet(fileStore),
+    datePicker,
     keepAwake: { activate() {}, deactivate() {} },
     networkMonitor,
     deviceInfo: {

@@ -1,4 +1,5 @@
 import type { Cloud } from './cloud';
+import type { DatePicker } from './datePicker';
 import type { DeviceInfo, KeepAwake, NetworkMonitor } from './device';
 import type {
   FileDownloader,
@@ -24,6 +25,7 @@ export interface Platform {
   incomingFiles: IncomingFiles;
   zipArchiver: ZipArchiver;
   shareSheet: ShareSheet;
+  datePicker: DatePicker;
   keepAwake: KeepAwake;
   networkMonitor: NetworkMonitor;
   deviceInfo: DeviceInfo;

@@ -3,6 +3,7 @@ import { createNanoEvents } from 'nanoevents';
 import { openDatabase } from '@/database/openDatabase';
 import type { Platform } from '@/platform/platform';
 
+import { AuditLogService } from './AuditLogService';
 import { AccountService } from './cloud/AccountService';
 import { CatalogueService } from './cloud/CatalogueService';
 import { SyncService } from './cloud/SyncService';
@@ -28,6 +29,7 @@ export interface Services extends ServiceContext {
   virtualPsetService: VirtualPsetService;
   toolRecordService: ToolRecordService;
   setupService: SetupService;
+  auditLogService: AuditLogService;
   resultService: ResultService;
 }
 
@@ -44,6 +46,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     virtualPsetService: new VirtualPsetService(context),
     toolRecordService: new ToolRecordService(context),
     setupService: new SetupService(context),
+    auditLogService: new AuditLogService(context),
     resultService: new ResultService(context),
   };
   // Last, so that every service has registered its listeners.

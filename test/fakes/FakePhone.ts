@@ -32,6 +32,8 @@ export class FakePhone {
   isScreenKeptAwake = false;
   /** What the picker returns next; null is a cancellation. */
   pickedFile: ExternalFile | null = null;
+  /** What the date picker returns next; null is a cancellation. */
+  pickedDay: number | null = null;
 
   private readonly events = createNanoEvents();
   private isOnline = true;
@@ -94,6 +96,7 @@ export class FakePhone {
       shareSheet: {
         shareFile: async ({ path, mimeType }) => this.recordSharedFile(path, mimeType),
       },
+      datePicker: { pickDay: async () => this.pickedDay },
       keepAwake: {
         activate: () => (this.isScreenKeptAwake = true),
         deactivate: () => (this.isScreenKeptAwake = false),

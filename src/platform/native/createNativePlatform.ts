@@ -9,6 +9,7 @@ import { Linking } from 'react-native';
 import type { Platform } from '@/platform/platform';
 import { createRemoteCloud } from '@/platform/remoteCloud';
 
+import { datePicker } from './datePicker';
 import { readDeviceInfo } from './deviceInfo';
 import { createInboxClaimer, createIntentClaimer } from './fileClaimer';
 import { createFileDownloader } from './fileDownloader';
@@ -41,6 +42,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     incomingFiles: createIncomingFiles(Linking, claimFile),
     zipArchiver: createZipArchiver(fileSystem, fileStore),
     shareSheet,
+    datePicker,
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
     networkMonitor: createNetworkMonitor(),
     deviceInfo: readDeviceInfo(),
