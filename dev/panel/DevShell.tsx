@@ -83,7 +83,6 @@ function DrawerHandle({ onPress }: { onPress(): void }): ReactElement {
     <Pressable
       role="button"
       aria-label="Open simulator"
-      hitSlop={{ left: 12 }}
       onPress={onPress}
       style={({ pressed }) => [styles.handle, pressed && styles.pressedHandle]}
     >
