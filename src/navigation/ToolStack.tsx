@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
 import { ConnectScreen } from '@/screens/connect/ConnectScreen';
 import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
+import { GeneralSetupScreen } from '@/screens/setup/GeneralSetupScreen';
+import { WifiScreen } from '@/screens/setup/WifiScreen';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 
 import { ListRoute } from './ListRoute';
@@ -25,11 +28,14 @@ export function ToolStack(): ReactElement {
       {isConnected && (
         <Stack.Group>
           {/* These need the connected tool. */}
+          <Stack.Screen name="GeneralSetup" component={GeneralSetupScreen} />
+          <Stack.Screen name="Wifi" component={WifiScreen} />
           <></>
         </Stack.Group>
       )}
       <Stack.Group navigationKey={isConnected ? 'connected' : 'disconnected'}>
         {/* These show stored records. */}
+        <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         <></>
       </Stack.Group>
     </Stack.Navigator>
