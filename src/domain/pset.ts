@@ -101,6 +101,8 @@ export const psetSchema = z.discriminatedUnion('strategy', [
   z.object({ strategy: z.literal('multi_step'), ...commonFields, steps: z.array(stepSchema) }),
 ]);
 
+export const STRATEGIES = psetSchema.options.map(option => option.shape.strategy.value);
+
 export const slottedPsetSchema = z.object({ slot: slotSchema, pset: psetSchema });
 
 export const toolPsetSchema = slottedPsetSchema.extend({

@@ -32,6 +32,11 @@ export const PARAMETERS = Object.keys(PARAMETER_QUANTITIES) as Parameter[];
 /** A `Pset` is assignable to this type. Null is a limit that is not monitored. */
 export type ParameterValues = Partial<Record<Parameter, number | null>>;
 
+export interface StepValues {
+  type: StepType;
+  values: ParameterValues;
+}
+
 /** For each step type, its parameters and the `Step` property that holds each. */
 const STEP_PROPERTIES: {
   [Type in StepType]: Partial<Record<Parameter, keyof Extract<Step, { type: Type }>>>;
@@ -72,6 +77,15 @@ export function getStepValues(step: Step): ParameterValues {
       properties[property],
     ]),
   );
+}
+
+/** The inverse of `getStepValues`. `values` must hold every parameter of the step's type. */
+export function createStep({ type, values }: StepValues): Step {
+  const properties = Object.entries(STEP_PROPERTIES[type]).map(([parameter, property]) => [
+    property,
+    values[parameter as Parameter],
+  ]);
+  return { type, ...Object.fromEntries(properties) };
 }
 
 /** Empty unless `pset` is multi-step. */
