@@ -7,7 +7,8 @@ const DEFAULT_RETRY_AFTER_SECONDS = 60;
 export class RateLimitError extends AppError {
   constructor(
     message: string,
-    readonly retryAfterSeconds: number,
+    /** The timestamp from which the server accepts the request again. */
+    readonly retryAt: number,
   ) {
     super('rate_limited', message);
   }
@@ -25,8 +26,9 @@ export function convertHttpError(error: AxiosError): AppError {
     return new AppError(code, message);
   }
   if (response.status === HttpStatusCode.TooManyRequests) {
-    const retryAfterSeconds = Number(response.headers['retry-after']);
-    return new RateLimitError(message, retryAfterSeconds || DEFAULT_RETRY_AFTER_SECONDS);
+    const retryAfterSeconds =
+      Number(response.headers['retry-after']) || DEFAULT_RETRY_AFTER_SECONDS;
+    return new RateLimitError(message, Date.now() + retryAfterSeconds * 1000);
   }
   return new AppError('server_error', message);
 }

@@ -14,6 +14,12 @@ export const accountSchema = z.object({
 /** The signed-in user. The access token is stored separately, in the keystore. */
 export type Account = z.infer<typeof accountSchema>;
 
+/** A sign-in code that has been mailed and not yet entered. */
+export interface CodeRequest {
+  email: string;
+  sentAt: number;
+}
+
 const emailSchema = z.email().max(MAX_EMAIL_LENGTH);
 
 /** Ignores case, surrounding spaces and full-width forms. Returns null for an invalid address. */

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ApiClient } from '@/api/ApiClient';
-import { type Account, accountSchema } from '@/domain/account';
+import { type Account, accountSchema, type CodeRequest } from '@/domain/account';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { runInBackground } from '@/services/serviceEvents';
 
@@ -13,6 +13,9 @@ export interface AccountState {
   account: Account | null;
   /** Null when signed out, and when the session of `account` has expired. */
   accessToken: string | null;
+  /** The sign-in form's address. It is kept here, so that leaving the form loses nothing. */
+  emailText: string;
+  codeRequest: CodeRequest | null;
 }
 
 /** Signs in and out, and holds the access token. */
@@ -37,11 +40,21 @@ export class AccountService {
     const account = accountSchema.safeParse(JSON.parse(accountJson ?? 'null')).data ?? null;
     // The iOS keychain survives an uninstall, so a token without an account is ignored.
     const accessToken = account && (await secureStore.getSecret(ACCESS_TOKEN_KEY));
-    return new AccountService(context, { account, accessToken });
+    const emailText = account?.email ?? '';
+    return new AccountService(context, { account, accessToken, emailText, codeRequest: null });
   }
 
-  requestCode(email: string): Promise<void> {
-    return this.apiClient.requestCode({ email }, this.context.settingsService.getLocale().language);
+  setEmailText(emailText: string): void {
+    this.store.setState({ emailText });
+  }
+
+  async requestCode(email: string): Promise<void> {
+    await this.apiClient.requestCode({ email }, this.context.settingsService.getLocale().language);
+    this.store.setState({ codeRequest: { email, sentAt: Date.now() } });
+  }
+
+  cancelCodeRequest(): void {
+    this.store.setState({ codeRequest: null });
   }
 
   async signIn(email: string, code: string): Promise<void> {
@@ -50,7 +63,7 @@ export class AccountService {
     const account = { userId, email, expiresAt: Date.parse(expiresAt) };
     await secureStore.setSecret(ACCESS_TOKEN_KEY, accessToken);
     await keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(account));
-    this.store.setState({ account, accessToken });
+    this.store.setState({ account, accessToken, emailText: email, codeRequest: null });
   }
 
   async signOut(): Promise<void> {
@@ -58,7 +71,7 @@ export class AccountService {
     const { accessToken } = this.store.getState();
     await secureStore.deleteSecret(ACCESS_TOKEN_KEY);
     await keyValueStore.removeItem(ACCOUNT_KEY);
-    this.store.setState({ account: null, accessToken: null });
+    this.store.setState({ account: null, accessToken: null, emailText: '' });
     if (accessToken) {
       // Sign-out must work offline. A token that cannot be revoked has lost its only copy.
       this.apiClient.revokeToken(accessToken).catch(() => undefined);

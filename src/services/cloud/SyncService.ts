@@ -7,6 +7,7 @@ import {
   saveErrorCodes,
 } from '@/database/errorCodeRepository';
 import { replaceFirmwareListing } from '@/database/firmwareListingRepository';
+import { type AppErrorCode, getErrorCode } from '@/domain/appError';
 import type { ErrorCodeList } from '@/domain/errorCode';
 import type { Language } from '@/domain/language';
 import type { Unsubscribe } from '@/platform/unsubscribe';
@@ -16,6 +17,8 @@ import type { AccountService } from './AccountService';
 
 export interface SyncState {
   isSyncing: boolean;
+  /** Why the last sync failed. */
+  errorCode: AppErrorCode | null;
   /** The change notices received since the last successful sync began. */
   noticeCount: number;
 }
@@ -27,8 +30,12 @@ interface LanguageUpdate extends ErrorCodeList {
 
 /** Copies the server's error codes and firmware listing to this device. */
 export class SyncService {
-  readonly store = createStore<SyncState>(() => ({ isSyncing: false, noticeCount: 0 }));
-  private runningSync: Promise<void> | null = null;
+  readonly store = createStore<SyncState>(() => ({
+    isSyncing: false,
+    errorCode: null,
+    noticeCount: 0,
+  }));
+  private runningSync: Promise<boolean> | null = null;
   private closeSocket: Unsubscribe | null = null;
 
   constructor(
@@ -36,22 +43,39 @@ export class SyncService {
     private readonly accountService: AccountService,
   ) {
     this.watchNotices(accountService.store.getState().accessToken);
-    accountService.store.subscribe(({ accessToken }) => this.watchNotices(accessToken));
+    accountService.store.subscribe(({ accessToken }, previousState) => {
+      if (accessToken !== previousState.accessToken) {
+        this.store.setState({ errorCode: null });
+        this.watchNotices(accessToken);
+      }
+    });
+    context.platform.networkMonitor.onConnectionChanged(isConnected => {
+      if (isConnected && this.store.getState().errorCode === 'offline') {
+        this.store.setState({ errorCode: null });
+      }
+    });
   }
 
-  /** A failure changes nothing on this device. A call during a sync joins that sync. */
-  syncCatalogues(): Promise<void> {
+  /**
+   * Resolves to false after a failure, which sets `errorCode` and changes no stored data.
+   * A call during a sync joins that sync.
+   */
+  syncCatalogues(): Promise<boolean> {
     this.runningSync ??= this.runSync();
     return this.runningSync;
   }
 
-  private async runSync(): Promise<void> {
+  private async runSync(): Promise<boolean> {
     const initialNoticeCount = this.store.getState().noticeCount;
-    this.store.setState({ isSyncing: true });
+    this.store.setState({ isSyncing: true, errorCode: null });
     try {
       await this.copyCatalogues();
       this.context.events.emit('recordsChanged', 'catalogues');
       this.store.setState(state => ({ noticeCount: state.noticeCount - initialNoticeCount }));
+      return true;
+    } catch (error) {
+      this.store.setState({ errorCode: getErrorCode(error) });
+      return false;
     } finally {
       this.runningSync = null;
       this.store.setState({ isSyncing: false });

@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { AccountScreen } from '@/screens/account/AccountScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+
+import { ListRoute } from './ListRoute';
+import type { SettingsStackParamList } from './routes';
+import { createStackProps } from './stackProps';
+
+const Stack = createNativeStackNavigator<SettingsStackParamList>();
+
+const LIST_PANES = { Settings: <SettingsScreen /> };
+
+export function SettingsStack(): ReactElement {
+  return (
+    <Stack.Navigator {...createStackProps(LIST_PANES)}>
+      <Stack.Screen name="Settings" component={SettingsRoute} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function SettingsRoute(): ReactElement {
+  return (
+    <ListRoute icon="cog-outline">
+      <SettingsScreen />
+    </ListRoute>
+  );
+}
