@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
 import { useServiceNotices } from '@/hooks/useServiceNotices';
+import { ErrorCodeDetailScreen } from '@/screens/errorCodes/ErrorCodeDetailScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 import { usePalette } from '@/theme/usePalette';
 
@@ -20,6 +21,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ErrorCodeDetail" component={ErrorCodeDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

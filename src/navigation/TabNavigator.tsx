@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 
+import { ErrorsStack } from './ErrorsStack';
 import type { TabParamList } from './routes';
+import { SettingsStack } from './SettingsStack';
 import { TabBar } from './TabBar';
 import { ToolStack } from './ToolStack';
 
@@ -17,6 +19,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: isWideLayout ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="ToolTab" component={ToolStack} />
+      <Tab.Screen name="ErrorsTab" component={ErrorsStack} />
+      <Tab.Screen name="SettingsTab" component={SettingsStack} />
     </Tab.Navigator>
   );
 }
