@@ -4,6 +4,7 @@ import {
   type ResultFilter,
   type ResultKey,
 } from '@/domain/result';
+import type { CycleRange } from '@/domain/results/cycleRange';
 import type { SqlValue } from '@/platform/storage';
 
 import type { SqlExecutor } from './Database';
@@ -90,6 +91,26 @@ export async function listResults(
     [...parameters, ...keyParameters, limit],
   );
   return rows.map(parseResultRow);
+}
+
+/** The parts of `range` that have no stored results, newest first. */
+export function listMissingRanges(
+  executor: SqlExecutor,
+  toolSerial: string,
+  range: CycleRange,
+): Promise<CycleRange[]> {
+  // A sentinel beyond each end of the range makes every gap lie between two neighbouring rows.
+  return executor.execute<CycleRange>(
+    `WITH stored (cycle) AS (
+        VALUES (?3 - 1), (?4 + 1)
+        UNION ALL SELECT cycleNumber FROM results
+          WHERE toolSerial = ?1 AND counterEpoch = ?2 AND cycleNumber BETWEEN ?3 AND ?4
+      )
+      SELECT ?2 AS counterEpoch, cycle + 1 AS firstCycleNumber, nextCycle - 1 AS lastCycleNumber
+        FROM (SELECT cycle, LEAD(cycle) OVER (ORDER BY cycle) AS nextCycle FROM stored)
+        WHERE nextCycle > cycle + 1 ORDER BY cycle DESC`,
+    [toolSerial, range.counterEpoch, range.firstCycleNumber, range.lastCycleNumber],
+  );
 }
 
 /** The WHERE condition on the `results` table that selects the results of `filter`. */

@@ -28,4 +28,28 @@ export const CREATE_RESULTS = [
     toolSerial, psetSlot, psetRevision, counterEpoch, cycleNumber, at,
     status, failedStepIndex, hasReachedFinalStep, torque, angle
   )`,
+  `CREATE INDEX nok_results ON results (toolSerial, counterEpoch, cycleNumber)
+    WHERE status != 'ok'`,
+  // `samples` is the tool's encoding of the curve, in base64.
+  `CREATE TABLE curves (
+    toolSerial TEXT NOT NULL,
+    counterEpoch INTEGER NOT NULL,
+    cycleNumber INTEGER NOT NULL,
+    samples TEXT NOT NULL,
+    PRIMARY KEY (toolSerial, counterEpoch, cycleNumber)
+  ) STRICT`,
+  `CREATE TABLE result_losses (
+    toolSerial TEXT NOT NULL,
+    counterEpoch INTEGER NOT NULL,
+    firstCycleNumber INTEGER NOT NULL,
+    lastCycleNumber INTEGER NOT NULL,
+    detectedAt INTEGER NOT NULL,
+    isDismissed INTEGER NOT NULL DEFAULT 0
+  ) STRICT`,
+  // Each rundown up to a checkpoint is stored, is in result_losses or predates the first connection.
+  `CREATE TABLE result_checkpoints (
+    toolSerial TEXT PRIMARY KEY,
+    counterEpoch INTEGER NOT NULL,
+    cycleNumber INTEGER NOT NULL
+  ) STRICT`,
 ];

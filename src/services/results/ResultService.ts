@@ -1,13 +1,29 @@
 import { createNanoEvents } from 'nanoevents';
+import { createStore } from 'zustand/vanilla';
 
-import { insertResults, listResults } from '@/database/resultRepository';
+import { dismissResultLosses, listResultLosses } from '@/database/resultLossRepository';
+import { findResult, listResults } from '@/database/resultRepository';
 import type { CsvCell } from '@/domain/csv';
 import { createFileName } from '@/domain/fileName';
-import type { Result, ResultFilter } from '@/domain/result';
+import {
+  compareNewestFirst,
+  type Result,
+  type ResultFilter,
+  type ResultKey,
+} from '@/domain/result';
+import type { ResultLoss } from '@/domain/results/cycleRange';
+import type { ToolStatus } from '@/domain/tool';
+import type { Unsubscribe } from '@/platform/unsubscribe';
+import type { ToolClient } from '@/protocol/ToolClient';
 import type { ServiceContext } from '@/services/ServiceContext';
-import { runInBackground } from '@/services/serviceEvents';
 
+import { INITIAL_LIVE_RESULTS_STATE, ResultRecorder } from './ResultRecorder';
+import { throttle } from './throttle';
+
+export const HISTORY_PAGE_SIZE = 50;
 const EXPORT_PAGE_SIZE = 500;
+/** Each `recordsChanged` event cancels and repeats every query on results. */
+const RECORDS_CHANGED_INTERVAL_MS = 1000;
 
 export interface ResultCsvColumn {
   header: string;
@@ -15,21 +31,49 @@ export interface ResultCsvColumn {
 }
 
 interface ResultEvents {
-  /** The connected tool has just finished a rundown. Never emitted for a fetched result. */
+  /** The tool has just finished a rundown. Not emitted for a fetched, repeated or late result. */
   rundownFinished(toolSerial: string, result: Result): void;
 }
 
 /** Stores each rundown of the connected tool once, and reads and exports stored results. */
 export class ResultService {
+  /** Mirrors the latest session's recorder, so that no earlier session can publish to it. */
+  readonly store = createStore(() => INITIAL_LIVE_RESULTS_STATE);
   readonly events = createNanoEvents<ResultEvents>();
+  private recorder?: ResultRecorder;
+  private unsubscribeFromRecorder?: Unsubscribe;
 
   constructor(private readonly context: ServiceContext) {
-    context.connectionService.events.on('sessionStarted', client => {
-      client.onResult(result => {
-        this.events.emit('rundownFinished', client.info.serial, result);
-        runInBackground(context.events, this.storeResults(client.info.serial, [result]));
-      });
-    });
+    const { events } = context.connectionService;
+    events.on('sessionStarted', (client, tool) => tool && this.startRecording(client, tool.status));
+    events.on('statusPolled', (_client, status) => this.recorder?.syncResults(status));
+  }
+
+  async reloadLiveResults(): Promise<void> {
+    await this.recorder?.loadLatestResults();
+  }
+
+  /** Also finds a live result that could not be stored yet. */
+  async findResult(toolSerial: string, key: ResultKey): Promise<Result | null> {
+    const liveState = this.store.getState();
+    const liveResults = liveState.toolSerial === toolSerial ? liveState.results : [];
+    const liveResult = liveResults.find(result => compareNewestFirst(result, key) === 0);
+    return liveResult ?? findResult(this.context.database, toolSerial, key);
+  }
+
+  /** Newest first. `afterKey` is the last result of the previous page. */
+  listHistoryPage(filter: ResultFilter, afterKey?: ResultKey): Promise<Result[]> {
+    const page = { order: 'newest_first', limit: HISTORY_PAGE_SIZE, afterKey } as const;
+    return listResults(this.context.database, filter, page);
+  }
+
+  listLosses(toolSerial: string): Promise<ResultLoss[]> {
+    return listResultLosses(this.context.database, toolSerial);
+  }
+
+  async dismissLosses(toolSerial: string): Promise<void> {
+    await dismissResultLosses(this.context.database, toolSerial);
+    this.emitRecordsChanged();
   }
 
   /** Shares the results of `filter` as CSV, oldest first. */
@@ -54,8 +98,30 @@ export class ResultService {
     });
   }
 
-  private async storeResults(toolSerial: string, results: Result[]): Promise<void> {
-    await insertResults(this.context.database, toolSerial, results);
+  private startRecording(client: ToolClient, status: ToolStatus): void {
+    const onRecordsChanged = throttle(() => this.emitRecordsChanged(), RECORDS_CHANGED_INTERVAL_MS);
+    const recorder = new ResultRecorder(this.context, client, onRecordsChanged);
+    this.unsubscribeFromRecorder?.();
+    this.unsubscribeFromRecorder = recorder.store.subscribe(state => this.store.setState(state));
+    this.store.setState(recorder.store.getState());
+    this.recorder = recorder;
+
+    let latestKey: ResultKey = {
+      counterEpoch: status.counterEpoch,
+      cycleNumber: status.cycleCount,
+    };
+    client.onResult(result => {
+      void recorder.recordLiveResult(result);
+      if (compareNewestFirst(result, latestKey) < 0) {
+        latestKey = result;
+        this.events.emit('rundownFinished', client.info.serial, result);
+      }
+    });
+    void recorder.loadLatestResults();
+    void recorder.syncResults(status);
+  }
+
+  private emitRecordsChanged(): void {
     this.context.events.emit('recordsChanged', 'results');
   }
 }

@@ -1,0 +1,111 @@
+import type { CurveSample, Result } from '@/domain/result';
+
+export const CURVE_AXES = ['angle', 'timeMs'] as const;
+export type CurveAxis = (typeof CURVE_AXES)[number];
+
+/** About one sample per dp of a phone's chart. */
+const MAX_DRAWN_SAMPLE_COUNT = 300;
+const X_PADDING_SHARE = 0.04;
+const TORQUE_HEADROOM = 1.08;
+
+/** What a chart draws. Each curve is cropped to `xDomain` and downsampled. */
+export interface CurveView {
+  xDomain: [number, number];
+  torqueDomain: [number, number];
+  samples: CurveSample[];
+  referenceCurves: CurveSample[][];
+  /** The x value from which the result's angle is counted and its limits apply. */
+  originX: number;
+  /** The x value at which the curve has the result's torque. */
+  judgedTorqueX: number;
+}
+
+/**
+ * By angle, frames the final rise and the limit window, since the free run-down is most of the
+ * rotation. By time, shows the whole rundown. No curve may be empty.
+ */
+export function createCurveView(
+  result: Result,
+  samples: CurveSample[],
+  referenceCurves: CurveSample[][],
+  axis: CurveAxis,
+): CurveView {
+  const curves = [samples, ...referenceCurves].map(curve =>
+    axis === 'angle' ? removeRelease(curve) : curve,
+  );
+  const lastX = Math.max(
+    ...curves.map(curve => findMaxSample(curve, sample => sample[axis])[axis]),
+  );
+  const [startX, endX] = axis === 'angle' ? frameFinalRise(result, samples, lastX) : [0, lastX];
+  const drawnCurves = curves.map(curve =>
+    downsampleCurve(
+      curve.filter(sample => sample[axis] >= startX),
+      MAX_DRAWN_SAMPLE_COUNT,
+    ),
+  );
+  const torques = drawnCurves.flat().map(sample => sample.torque);
+  const maxTorque = Math.max(...torques, result.torque, result.limits.torqueMax ?? 0);
+  const judgedSamples = samples.slice(samples.findIndex(sample => sample.angle >= 0));
+  const judgedSample = findMaxSample(
+    judgedSamples,
+    ({ torque }) => -Math.abs(torque - result.torque),
+  );
+
+  return {
+    xDomain: [startX, endX + X_PADDING_SHARE * (endX - startX)],
+    torqueDomain: [Math.min(0, ...torques), TORQUE_HEADROOM * maxTorque],
+    samples: drawnCurves[0] ?? [],
+    referenceCurves: drawnCurves.slice(1),
+    originX: axis === 'angle' ? 0 : (judgedSamples[0]?.timeMs ?? 0),
+    judgedTorqueX: judgedSample[axis],
+  };
+}
+
+/** Keeps both ends, and the lowest and highest torque of each bucket of consecutive samples. */
+export function downsampleCurve(samples: CurveSample[], maxCount: number): CurveSample[] {
+  const bucketCount = Math.floor((maxCount - 2) / 2);
+  const bucketSize = Math.ceil(samples.length / bucketCount);
+  const keptSamples = new Set([samples[0], samples.at(-1)]);
+  for (let index = 0; index < samples.length; index += bucketSize) {
+    const bucket = samples.slice(index, index + bucketSize);
+    keptSamples.add(findMaxSample(bucket, sample => sample.torque));
+    keptSamples.add(findMaxSample(bucket, sample => -sample.torque));
+  }
+  return samples.filter(sample => keptSamples.has(sample));
+}
+
+/** After shut-off the torque falls while the spindle springs back, which would retrace the curve. */
+function removeRelease(samples: CurveSample[]): CurveSample[] {
+  const shutOffTimeMs = Math.max(
+    findMaxSample(samples, sample => sample.angle).timeMs,
+    findMaxSample(samples, sample => sample.torque).timeMs,
+  );
+  return samples.filter(sample => sample.timeMs <= shutOffTimeMs);
+}
+
+function frameFinalRise(
+  result: Result,
+  samples: CurveSample[],
+  lastAngle: number,
+): [number, number] {
+  const { angleMin, angleMax, thresholdTorque } = result.limits;
+  const peak = findMaxSample(samples, sample => sample.torque);
+  const halfPeak = samples.find(sample => sample.torque >= peak.torque / 2) ?? peak;
+  // A maximum without a minimum is only a guard, and can be many turns away.
+  const hasAngleWindow = angleMin !== null && angleMax !== null;
+  const endAngle = Math.max(lastAngle, result.angle, hasAngleWindow ? angleMax : 0);
+  const includesOrigin = hasAngleWindow || thresholdTorque !== null;
+  const riseAngle = includesOrigin ? Math.min(0, halfPeak.angle) : halfPeak.angle;
+  // Twice the upper half of the rise reaches back past the seating point.
+  const leadInAngle = Math.max(endAngle - riseAngle, 2 * (peak.angle - halfPeak.angle));
+  const firstAngle = findMaxSample(samples, sample => -sample.angle).angle;
+  return [Math.max(firstAngle, riseAngle - leadInAngle), endAngle];
+}
+
+/** The first of the samples with the highest score. */
+function findMaxSample(
+  samples: CurveSample[],
+  getScore: (sample: CurveSample) => number,
+): CurveSample {
+  return samples.reduce((best, sample) => (getScore(sample) > getScore(best) ? sample : best));
+}
