@@ -1,16 +1,20 @@
 """flask-smorest, configured with this API's request parser, error schema and security scheme."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from functools import wraps
 from typing import Any, NoReturn, ParamSpec, TypeVar
 
 import flask_smorest
+import gevent
 from flask import Flask, Request, request
 from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import BadRequest
 
-from snugpoint_server.errors import ErrorResponseSchema
+from snugpoint_server.errors import ErrorResponseSchema, ViewTimeoutError
+
+VIEW_TIMEOUT_SECONDS = 7
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -66,3 +70,19 @@ def limit_body_size(
         return call_view
 
     return decorate_view
+
+
+@contextmanager
+def limit_duration() -> Iterator[None]:
+    """Abort a view that waits too long, before the app abandons the request at 10 s.
+
+    psycopg has no timeout for a server that keeps its connection open but does not answer.
+    """
+    with gevent.Timeout(VIEW_TIMEOUT_SECONDS) as timeout:
+        try:
+            yield
+        except (Exception, gevent.Timeout) as error:
+            # Check the timer, because an interrupted library may raise an error of its own.
+            if timeout.pending:
+                raise
+            raise ViewTimeoutError(f"{request.endpoint} exceeded {timeout.seconds} s") from error

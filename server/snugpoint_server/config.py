@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import Any, TypeVar
 from urllib.parse import unquote, urlsplit
 
+from jwt import Key
 from limits import parse_many as parse_rate_limits
 from sqlalchemy import URL, make_url
 
@@ -46,8 +47,9 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         except ValueError as error:
             raise ConfigError(f"{name} is invalid: {error}") from None
 
+    secret_key = read_variable("SNUGPOINT_SECRET_KEY", parse_secret_key)
     return {
-        "SECRET_KEY": read_variable("SNUGPOINT_SECRET_KEY", parse_secret_key),
+        "SECRET_KEY": secret_key,
         "SQLALCHEMY_DATABASE_URI": read_variable("SNUGPOINT_DATABASE_URL", parse_database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": ENGINE_OPTIONS,
         "REDIS_URL": read_variable("SNUGPOINT_REDIS_URL", parse_redis_url),
@@ -64,6 +66,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "CLIENT_RATE_LIMITS": read_variable(
             "SNUGPOINT_CLIENT_RATE_LIMITS", parse_rate_limits, "50 per 15 minutes"
         ),
+        "JWT_SECRET_KEY": Key.from_secret(secret_key, "HS256"),
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(days=30),
         # The publishing routes raise this limit after they have authorised the request.
         "MAX_CONTENT_LENGTH": 16 * 1024,

@@ -8,6 +8,7 @@ import kombu.exceptions
 import redis
 import sqlalchemy.exc
 from flask import Flask, Response, current_app, jsonify
+from gunicorn.http.errors import ParseException
 from marshmallow import Schema, ValidationError, fields, validate
 from werkzeug.exceptions import HTTPException
 
@@ -27,7 +28,13 @@ ERROR_NAMES = {
     507: "insufficient_storage",
 }
 
+
+class ViewTimeoutError(Exception):
+    """A view exceeded its time limit."""
+
+
 OUTAGE_ERRORS = (
+    ViewTimeoutError,
     kombu.exceptions.OperationalError,
     redis.RedisError,
     sqlalchemy.exc.InterfaceError,
@@ -51,6 +58,7 @@ class ErrorResponseSchema(Schema):
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, handle_http_error)
     app.register_error_handler(ValidationError, handle_validation_error)
+    app.register_error_handler(ParseException, handle_framing_error)
     app.register_error_handler(OSError, handle_os_error)
     for error_class in OUTAGE_ERRORS:
         app.register_error_handler(error_class, handle_outage)
@@ -74,6 +82,11 @@ def handle_http_error(error: HTTPException) -> Response:
 def handle_validation_error(error: ValidationError) -> Response:
     errors = list(flatten_messages({error.field_name: error.messages}))
     return create_error_response(422, "The request is invalid.", errors=errors)
+
+
+def handle_framing_error(_error: ParseException) -> Response:
+    """Gunicorn decodes a chunked body only while the view reads it."""
+    return create_error_response(400, "The chunked request body is malformed.")
 
 
 def handle_os_error(error: OSError) -> Response:

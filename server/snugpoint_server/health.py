@@ -4,7 +4,7 @@ from flask import current_app
 from marshmallow import Schema, fields, validate
 from sqlalchemy import text
 
-from snugpoint_server.api import Blueprint
+from snugpoint_server.api import Blueprint, limit_duration
 from snugpoint_server.extensions import db
 
 blueprint = Blueprint("health", __name__, description="Monitoring")
@@ -17,6 +17,7 @@ class HealthSchema(Schema):
 
 
 @blueprint.get("/health")
+@limit_duration()
 @blueprint.doc(operationId="getHealth", security=[])
 @blueprint.response(200, HealthSchema)
 @blueprint.alt_response(503, "SERVICE_UNAVAILABLE")

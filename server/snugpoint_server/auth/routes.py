@@ -6,7 +6,7 @@ from flask import request
 from flask_jwt_extended import get_jwt, jwt_required
 from werkzeug.exceptions import Unauthorized
 
-from snugpoint_server.api import Blueprint
+from snugpoint_server.api import Blueprint, limit_duration
 from snugpoint_server.auth.codes import consume_code, create_sign_in_request
 from snugpoint_server.auth.rate_limits import enforce_address_limit, enforce_client_limit
 from snugpoint_server.auth.schemas import CodeRequestSchema, CodeVerificationSchema, SessionSchema
@@ -28,6 +28,7 @@ document_rate_limit = blueprint.alt_response(
 
 
 @blueprint.post("/request")
+@limit_duration()
 @blueprint.doc(operationId="requestCode", security=[])
 @blueprint.arguments(CodeRequestSchema, as_kwargs=True)
 @blueprint.response(204)
@@ -47,6 +48,7 @@ def request_code(email: str) -> None:
 
 
 @blueprint.post("/verify")
+@limit_duration()
 @blueprint.doc(operationId="verifyCode", security=[])
 @blueprint.arguments(CodeVerificationSchema, as_kwargs=True)
 @blueprint.response(200, SessionSchema)
@@ -67,6 +69,7 @@ def verify_code(email: str, code: str) -> IssuedToken:
 
 
 @blueprint.post("/signout")
+@limit_duration()
 @jwt_required()
 @blueprint.doc(operationId="signOut")
 @blueprint.response(204)

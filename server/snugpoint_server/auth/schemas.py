@@ -26,7 +26,11 @@ class CodeRequestSchema(Schema):
 
 class CodeVerificationSchema(CodeRequestSchema):
     code = fields.String(
-        required=True, validate=[validate.Length(equal=CODE_LENGTH), validate.Regexp(r"^[0-9]+$")]
+        required=True,
+        validate=[
+            validate.Length(equal=CODE_LENGTH),
+            validate.Regexp(rf"^[0-9]{{{CODE_LENGTH}}}$"),
+        ],
     )
 
 

@@ -1,9 +1,11 @@
 """The Celery tasks."""
 
 from datetime import UTC, datetime
+from smtplib import SMTPRecipientsRefused
 from uuid import UUID
 
 from celery import shared_task
+from flask import current_app
 
 from snugpoint_server.auth.codes import delete_expired_requests, generate_code, lock_open_request
 from snugpoint_server.auth.mail import create_code_message
@@ -11,6 +13,8 @@ from snugpoint_server.auth.tokens import revoke_tokens
 from snugpoint_server.errors import OUTAGE_ERRORS
 from snugpoint_server.extensions import db, mail
 from snugpoint_server.models import AccessToken, SignInRequest
+
+MIN_PERMANENT_SMTP_STATUS = 500
 
 
 # OSError includes every SMTP error. The retries span the lifetime of a request.
@@ -29,7 +33,13 @@ def send_sign_in_code(request_id: str) -> None:
         return
     code = generate_code(sign_in_request)
     db.session.commit()
-    mail.send(create_code_message(sign_in_request.email, sign_in_request.language, code))
+    try:
+        mail.send(create_code_message(sign_in_request.email, sign_in_request.language, code))
+    except SMTPRecipientsRefused as error:
+        ((smtp_status, _),) = error.recipients.values()
+        if smtp_status < MIN_PERMANENT_SMTP_STATUS:
+            raise
+        current_app.logger.warning("SMTP refused request %s with %s.", request_id, smtp_status)
 
 
 @shared_task(name="purge_expired_records")

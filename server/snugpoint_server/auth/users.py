@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.exceptions import Forbidden
 
-from snugpoint_server.api import Parameters, Result
+from snugpoint_server.api import Parameters, Result, limit_duration
 from snugpoint_server.extensions import db
 from snugpoint_server.models import User
 
@@ -28,8 +28,10 @@ def require_publisher(view: Callable[Parameters, Result]) -> Callable[Parameters
 
     @wraps(view)
     def call_view(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
-        verify_jwt_in_request()
-        if not db.session.get_one(User, get_current_user_id()).is_publisher:
+        with limit_duration():
+            verify_jwt_in_request()
+            user = db.session.get_one(User, get_current_user_id())
+        if not user.is_publisher:
             raise Forbidden("This route requires the publisher role.")
         # Return the connection to the pool while the request body is being uploaded.
         db.session.close()

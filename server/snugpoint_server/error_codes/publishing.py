@@ -32,7 +32,7 @@ def publish_changes(changes: Sequence[ErrorCodeChange], publisher_id: UUID) -> i
     """Store `changes` as the next version, and return that version."""
     stored_rows = lock_catalogue()
     validate_changes(changes, stored_rows)
-    effective_changes = [change for change in changes if is_effective(change, stored_rows)]
+    effective_changes = select_effective_changes(changes, stored_rows)
     if not effective_changes:
         raise Conflict("Every entry equals the published catalogue.")
     version = get_current_version() + 1
@@ -72,16 +72,32 @@ def validate_changes(changes: Sequence[ErrorCodeChange], stored_rows: StoredRows
         seen_labels.add(label)
 
 
-def is_effective(change: ErrorCodeChange, stored_rows: StoredRows) -> bool:
-    """Return whether `change` alters what a reader sees.
+def select_effective_changes(
+    changes: Sequence[ErrorCodeChange], stored_rows: StoredRows
+) -> list[ErrorCodeChange]:
+    """Return the changes that alter what a reader sees.
 
-    Repeated English text is skipped, because storing it would outdate its translations.
-    Repeating an outdated translation confirms it against the current English text.
+    Repeated English text is skipped, because storing it would outdate its translations. A repeated
+    translation is kept if its English text is newer: the publisher confirms that it still applies.
     """
-    row = stored_rows.get((change.code, change.language))
-    if row is None or any(getattr(row, name) != value for name, value in asdict(change).items()):
-        return True
-    return row.source_version < stored_rows[change.code, DEFAULT_LANGUAGE].source_version
+
+    def is_different(change: ErrorCodeChange) -> bool:
+        row = stored_rows.get((change.code, change.language))
+        values = asdict(change)
+        return row is None or values != {name: getattr(row, name) for name in values}
+
+    rewritten_codes = {
+        change.code
+        for change in changes
+        if change.language == DEFAULT_LANGUAGE and is_different(change)
+    }
+
+    def is_outdated(change: ErrorCodeChange) -> bool:
+        version = stored_rows[change.code, change.language].source_version
+        english_version = stored_rows[change.code, DEFAULT_LANGUAGE].source_version
+        return change.code in rewritten_codes or version < english_version
+
+    return [change for change in changes if is_different(change) or is_outdated(change)]
 
 
 def store_version(publication: CatalogueVersion, changes: Sequence[ErrorCodeChange]) -> None:

@@ -2,7 +2,7 @@
 
 from flask_jwt_extended import jwt_required
 
-from snugpoint_server.api import Blueprint, limit_body_size
+from snugpoint_server.api import Blueprint, limit_body_size, limit_duration
 from snugpoint_server.auth.users import get_current_user_id, require_publisher
 from snugpoint_server.error_codes.publishing import ErrorCodeChange, publish_changes
 from snugpoint_server.error_codes.queries import ErrorCodeList, list_changes
@@ -20,6 +20,7 @@ blueprint = Blueprint("errorCodes", __name__, description="The error-code catalo
 
 
 @blueprint.get("/errorcodes")
+@limit_duration()
 @jwt_required()
 @blueprint.doc(operationId="listErrorCodes")
 @blueprint.arguments(ErrorCodeQuerySchema(), location="query", as_kwargs=True)

@@ -8,7 +8,7 @@ from flask_jwt_extended import jwt_required
 from marshmallow import ValidationError
 from werkzeug.datastructures import FileStorage
 
-from snugpoint_server.api import Blueprint, limit_body_size
+from snugpoint_server.api import Blueprint, limit_body_size, limit_duration
 from snugpoint_server.auth.users import get_current_user_id, require_publisher
 from snugpoint_server.extensions import db
 from snugpoint_server.firmware.package import MAX_PACKAGE_BYTES, InvalidPackageError
@@ -26,6 +26,7 @@ blueprint = Blueprint("firmware", __name__, description="The firmware catalogue"
 
 
 @blueprint.get("/firmware")
+@limit_duration()
 @jwt_required()
 @blueprint.doc(operationId="listFirmware")
 @blueprint.response(200, FirmwareListSchema)
@@ -36,6 +37,7 @@ def list_firmware() -> dict[str, Sequence[FirmwareRelease]]:
 
 
 @blueprint.get("/firmware/<uuid:release_id>.zip")
+@limit_duration()
 @blueprint.doc(operationId="downloadFirmware", security=[])
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="application/zip")
 @blueprint.alt_response(404, "NOT_FOUND")
