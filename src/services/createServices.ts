@@ -12,6 +12,7 @@ import { DraftService } from './DraftService';
 import { ExportService } from './ExportService';
 import { KeepAwakeService } from './KeepAwakeService';
 import { PsetService } from './PsetService';
+import { CurveService } from './results/CurveService';
 import { ResultService } from './results/ResultService';
 import type { ServiceContext } from './ServiceContext';
 import { runInBackground, type ServiceEvents } from './serviceEvents';
@@ -31,6 +32,7 @@ export interface Services extends ServiceContext {
   setupService: SetupService;
   auditLogService: AuditLogService;
   resultService: ResultService;
+  curveService: CurveService;
 }
 
 /** Opens the phone's storage and starts every service. */
@@ -48,6 +50,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     setupService: new SetupService(context),
     auditLogService: new AuditLogService(context),
     resultService: new ResultService(context),
+    curveService: new CurveService(context),
   };
   // Last, so that every service has registered its listeners.
   runInBackground(context.events, context.toolWriteService.recoverPendingWrites());

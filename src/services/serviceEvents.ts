@@ -5,6 +5,7 @@ export type RecordTopic =
   | 'tools'
   | 'audit'
   | 'results'
+  | 'curves'
   | 'virtualPsets'
   | 'backups'
   | 'catalogues'
