@@ -21,6 +21,7 @@ export type ToolStackParamList = {
   LiveResults: undefined;
   PsetList: undefined;
   PsetEditor: { slot: number };
+  LoadFromLibrary: { slot: number };
   GeneralSetup: undefined;
   Wifi: undefined;
   Clone: undefined;
