@@ -16,7 +16,6 @@ export const CREATE_FIRMWARE = [
     previousVersion TEXT NOT NULL,
     sentByteCount INTEGER NOT NULL,
     snapshotId TEXT,
-    baseline TEXT NOT NULL,
-    failureCode TEXT
+    baseline TEXT NOT NULL
   ) STRICT`,
 ];

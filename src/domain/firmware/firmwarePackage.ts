@@ -8,7 +8,7 @@ import { versionSchema } from '@/domain/version';
 export const MANIFEST_NAME = 'manifest.json';
 export const IMAGE_NAME = 'image.bin';
 export const MAX_MANIFEST_BYTE_COUNT = 16 * 1024;
-const MAX_PACKAGE_BYTE_COUNT = 64 * 1024 * 1024;
+export const MAX_PACKAGE_BYTE_COUNT = 64 * 1024 * 1024;
 const FORMAT_VERSION = 1;
 
 const newerFormatSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });

@@ -1,4 +1,4 @@
-import type { AppErrorCode } from '@/domain/appError';
+import type { ToolInfo } from '@/domain/tool';
 
 import type { FirmwareFile, FirmwareManifest } from './firmwarePackage';
 import type { UpgradeBaseline, UpgradeDetail } from './upgradeChanges';
@@ -13,8 +13,26 @@ export interface UpgradeJob {
   /** `snapshotId` and `baseline` are null if this phone first met the tool in its bootloader. */
   snapshotId: string | null;
   baseline: UpgradeBaseline | null;
-  /** Why the latest attempt ended; null while it runs, or if the app itself ended. */
-  failureCode: AppErrorCode | null;
+}
+
+/** A job that replaces an unfinished one inherits its record of the tool before the upgrade. */
+export function createUpgradeJob(
+  info: ToolInfo,
+  file: FirmwareFile,
+  unfinishedJob?: UpgradeJob,
+): UpgradeJob {
+  return {
+    toolSerial: info.serial,
+    file,
+    previousVersion: info.firmwareVersion,
+    sentByteCount: 0,
+    snapshotId: unfinishedJob?.snapshotId ?? null,
+    baseline: unfinishedJob?.baseline ?? null,
+  };
+}
+
+export function isImageSent({ sentByteCount, file }: UpgradeJob): boolean {
+  return sentByteCount === file.imageLength;
 }
 
 /** Rounds down, so that 100 means every byte. */

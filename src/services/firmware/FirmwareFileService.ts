@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
 
+import { getFirmwareListing } from '@/database/firmwareListingRepository';
 import {
   deleteFirmwareFile,
   listFirmwareFiles,
@@ -8,7 +9,8 @@ import {
   saveFirmwareFile,
 } from '@/database/firmwareRepository';
 import { AppError } from '@/domain/appError';
-import type { FirmwareFile } from '@/domain/firmware/firmwarePackage';
+import { type FirmwareOption, mergeFirmwareOptions } from '@/domain/firmware/firmwareOption';
+import { checkPackageSize, type FirmwareFile } from '@/domain/firmware/firmwarePackage';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { extractPackage } from './extractPackage';
@@ -19,7 +21,32 @@ export class FirmwareFileService {
   /** Imports share one extraction directory, so an app that was killed leaves at most one behind. */
   private readonly importMutex = new Mutex();
 
-  constructor(private readonly context: ServiceContext) {}
+  constructor(private readonly context: ServiceContext) {
+    // `listOptions` includes the listing, which a sync replaces.
+    context.events.on('recordsChanged', topic => {
+      if (topic === 'catalogues') {
+        context.events.emit('recordsChanged', 'firmware');
+      }
+    });
+  }
+
+  async listOptions(): Promise<FirmwareOption[]> {
+    const { database } = this.context;
+    return mergeFirmwareOptions(
+      await getFirmwareListing(database),
+      await listFirmwareFiles(database),
+    );
+  }
+
+  /** Resolves to the path of the chosen file's cached copy, or to null if the user cancels. */
+  async pickPackage(): Promise<string | null> {
+    const externalFile = await this.context.platform.filePicker.pickFile();
+    if (!externalFile) {
+      return null;
+    }
+    checkPackageSize(externalFile.byteCount ?? 0);
+    return externalFile.copyToCache();
+  }
 
   /** Checks and stores the package. One that is already stored keeps its ID. */
   importPackage(packagePath: string, source: FirmwareFile['source']): Promise<FirmwareFile> {
