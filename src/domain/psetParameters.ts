@@ -69,6 +69,10 @@ export function isParameter(field: string): field is Parameter {
   return field in PARAMETER_QUANTITIES;
 }
 
+export function isTarget(parameter: Parameter): boolean {
+  return parameter === 'torqueTarget' || parameter === 'angleTarget';
+}
+
 export function getStepValues(step: Step): ParameterValues {
   const properties: Record<string, unknown> = step;
   return Object.fromEntries(

@@ -1,80 +1,83 @@
-// The schematic torque profile of a sequence of steps. It is not to scale along its length.
+// The schematic torque profile of a sequence of steps. Positions have no unit: a step is 1 to 2
+// long, growing with its angle or delay, so that a short step stays visible beside a long one.
 import type { StepType } from './pset';
-import type { StepValues } from './psetParameters';
+import type { Parameter, StepValues } from './psetParameters';
 
 /** An angle step is drawn as rising this far towards its torque maximum. */
 const ANGLE_RISE_SHARE = 0.8;
-/** The share of the first torque step that passes before the head seats. */
-const RUN_DOWN_SHARE = 0.55;
+/** The first torque step runs the fastener down before its torque rises. */
+const RUN_DOWN_LENGTH = 1;
+const TIGHTENING_LENGTH = 1;
 
-/** `position` runs from 0 at the start of a step to 1 at its end. */
 interface ProfilePoint {
   position: number;
   torque: number;
 }
 
-export interface ProfileSegment {
-  type: StepType;
-  /** The step's length relative to the other steps, from 1 to 2. */
-  weight: number;
-  points: ProfilePoint[];
+interface SegmentShape {
+  end: number;
   endTorque: number;
-  /** Where prevailing torque is monitored. It ends with the step. */
-  window?: { startPosition: number; minTorque: number; maxTorque: number };
+  /** Where the curve bends inside the step. */
+  corner?: ProfilePoint;
+  /** The prevailing window, which ends with the step. */
+  monitoredArea?: { start: number; minTorque: number; maxTorque: number };
 }
 
-/** A missing or negative value is drawn as 0, so that the profile survives any typed text. */
+export interface ProfileSegment extends Omit<SegmentShape, 'corner'> {
+  type: StepType;
+  start: number;
+  points: ProfilePoint[];
+}
+
+/** A missing or negative value is drawn as 0, so that any typed text has a profile. */
 export function createProfile(steps: StepValues[]): ProfileSegment[] {
   const segments: ProfileSegment[] = [];
   for (const step of steps) {
-    segments.push(createSegment(step, segments));
+    const previous = segments.at(-1);
+    const origin = { position: previous?.end ?? 0, torque: previous?.endTorque ?? 0 };
+    const isSeated = segments.some(segment => segment.type === 'torque');
+    const { corner, ...shape } = createShape(step, origin, isSeated);
+    const endPoint = { position: shape.end, torque: shape.endTorque };
+    const points = corner ? [corner, endPoint] : [endPoint];
+    segments.push({ ...shape, type: step.type, start: origin.position, points });
   }
   return segments;
 }
 
-function createSegment(
-  { type, values }: StepValues,
-  earlierSegments: ProfileSegment[],
-): ProfileSegment {
-  const getValue = (parameter: keyof typeof values): number => Math.max(values[parameter] ?? 0, 0);
-  const startTorque = earlierSegments.at(-1)?.endTorque ?? 0;
+function createShape(step: StepValues, origin: ProfilePoint, isSeated: boolean): SegmentShape {
+  const getValue = (parameter: Parameter): number => Math.max(step.values[parameter] ?? 0, 0);
+  const { position, torque } = origin;
 
-  switch (type) {
+  switch (step.type) {
     case 'torque': {
-      const isSeated = earlierSegments.some(segment => segment.type === 'torque');
-      const points = isSeated ? [] : [{ position: RUN_DOWN_SHARE, torque: startTorque }];
-      return { type, weight: isSeated ? 1.5 : 2, points, endTorque: getValue('torqueTarget') };
+      const corner = isSeated ? undefined : { position: position + RUN_DOWN_LENGTH, torque };
+      const end = (corner ?? origin).position + TIGHTENING_LENGTH;
+      return { corner, end, endTorque: getValue('torqueTarget') };
     }
     case 'angle': {
-      const rise = ANGLE_RISE_SHARE * Math.max(getValue('torqueMax') - startTorque, 0);
-      const weight = getWeight(getValue('angleTarget'), 45);
-      return { type, weight, points: [], endTorque: startTorque + rise };
+      const rise = ANGLE_RISE_SHARE * Math.max(getValue('torqueMax') - torque, 0);
+      return { end: position + getLength(getValue('angleTarget'), 30), endTorque: torque + rise };
     }
     case 'delay':
-      return {
-        type,
-        weight: getWeight(getValue('delayMs'), 2000),
-        points: [],
-        endTorque: startTorque,
-      };
+      return { end: position + getLength(getValue('delayMs'), 4500), endTorque: torque };
     case 'prevailing': {
       const endAngle = Math.max(getValue('windowEndAngle'), 1);
-      const startPosition = Math.min(getValue('windowStartAngle') / endAngle, 1);
+      const length = getLength(endAngle, 120);
+      const start = position + length * Math.min(getValue('windowStartAngle') / endAngle, 1);
       const minTorque = getValue('prevailingMin');
       const maxTorque = Math.max(getValue('prevailingMax'), minTorque);
       const endTorque = (minTorque + maxTorque) / 2;
       return {
-        type,
-        weight: getWeight(endAngle, 360),
-        points: [{ position: startPosition, torque: endTorque }],
+        corner: { position: start, torque: endTorque },
+        end: position + length,
         endTorque,
-        window: { startPosition, minTorque, maxTorque },
+        monitoredArea: { start, minTorque, maxTorque },
       };
     }
   }
 }
 
 /** Grows with `value` from 1 towards 2, and is 1.5 at `midpoint`. */
-function getWeight(value: number, midpoint: number): number {
+function getLength(value: number, midpoint: number): number {
   return 1 + value / (value + midpoint);
 }

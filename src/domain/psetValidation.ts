@@ -14,7 +14,7 @@ import { TORQUE_FRACTION_DIGITS } from './units';
 
 export const MAX_PSET_NAME_LENGTH = 20;
 export const MAX_STEP_COUNT = 8;
-const MIN_STEP_COUNT = 2;
+export const MIN_STEP_COUNT = 2;
 
 /** The upper bounds that do not depend on the tool. The angle is 100 turns. */
 export const MAX_VALUES = { angle: 36_000, milliseconds: 10_000, seconds: 120, count: 999 };
@@ -128,6 +128,14 @@ export function validatePset(pset: Pset, ranges: ToolRanges): PsetValidation {
     warnings.push(...findRatingWarnings(pset.torqueTarget, ranges));
   }
   return { errors: keepFirstPerField(errors), warnings: keepFirstPerField(warnings) };
+}
+
+export function findIssue(
+  issues: PsetIssue[],
+  field: PsetIssue['field'],
+  stepIndex?: number,
+): PsetIssue | undefined {
+  return issues.find(issue => issue.field === field && issue.stepIndex === stepIndex);
 }
 
 function findNameErrors(name: string): PsetIssue[] {

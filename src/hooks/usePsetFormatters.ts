@@ -7,6 +7,11 @@ import type { TorqueUnit } from '@/domain/units';
 
 import { useFormatters } from './useFormatters';
 
+/** The editor has no value for a field whose text cannot be parsed. */
+type OptionalValue = number | null | undefined;
+
+const MISSING_VALUE = '?';
+
 interface FieldPath {
   field: Parameter | PsetSetting | 'steps';
   stepIndex?: number;
@@ -16,11 +21,11 @@ export interface PsetFormatters {
   /** "Torque min", or "Step 2 · Torque min". */
   formatFieldName(path: FieldPath): string;
   /** 12.0, 90° or 600. */
-  formatValue(parameter: Parameter, value: number): string;
+  formatValue(parameter: Parameter, value: OptionalValue): string;
   /** The unit that follows `formatValue`; empty for an angle or a count. */
   getUnit(parameter: Parameter): string;
   /** 12.0 N·m, 90° or 600 rpm. */
-  formatValueWithUnit(parameter: Parameter, value: number): string;
+  formatValueWithUnit(parameter: Parameter, value: OptionalValue): string;
   /** True if two different values would be displayed as the same number. */
   isDifferenceHidden(parameter: Parameter, left: number, right: number): boolean;
 }
@@ -40,7 +45,10 @@ export function usePsetFormatters(torqueUnit?: TorqueUnit): PsetFormatters {
         : t('stepField', { number: stepIndex + 1, field: t(`fields.${field}`) });
     }
 
-    function formatValue(parameter: Parameter, value: number): string {
+    function formatValue(parameter: Parameter, value: OptionalValue): string {
+      if (typeof value !== 'number') {
+        return MISSING_VALUE;
+      }
       switch (PARAMETER_QUANTITIES[parameter]) {
         case 'torque':
           return formatters.formatTorque(value);

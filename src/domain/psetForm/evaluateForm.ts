@@ -1,39 +1,25 @@
 // Turns a form into the Pset that it describes, and into the state of each of its fields.
+import isEqual from 'fast-deep-equal';
+
 import type { Pset, StepType } from '@/domain/pset';
-import { createStep, type ParameterValues, type StepValues } from '@/domain/psetParameters';
-import { type PsetIssue, type PsetValidation, validatePset } from '@/domain/psetValidation';
+import {
+  createStep,
+  isTarget,
+  type ParameterValues,
+  type StepValues,
+} from '@/domain/psetParameters';
+import { findIssue, type PsetIssue, validatePset } from '@/domain/psetValidation';
 import type { ToolRanges } from '@/domain/toolModel';
 
-import { type FieldEntries, type FieldEntry, getEntryValues, type InputError } from './fieldEntry';
-import { getEnteredValues, type ParameterPath, type PsetForm } from './form';
-import {
-  type Layout,
-  listParameters,
-  type SectionName,
-  STEP_LAYOUTS,
-  STRATEGY_LAYOUTS,
-} from './layout';
+import { type FieldEntries, getEntryValues } from './fieldEntry';
+import { createFieldStates, type FieldGroup, type FieldState, hasError } from './fieldState';
+import { getEnteredValues, type PsetForm } from './form';
+import { type Layout, listParameters, STEP_LAYOUTS, STRATEGY_LAYOUTS } from './layout';
 import { type SuggestionContext, suggestPsetValues, suggestStepValues } from './suggestions';
-
-const EMPTY_ERROR: InputError = { code: 'empty', maxFractionDigits: 0 };
-
-export interface FieldState extends ParameterPath, Pick<FieldEntry, 'value' | 'input'> {
-  /** False while the field has no stored or typed value. */
-  hasEntry: boolean;
-  /** True if the value differs from the suggested one. */
-  isCustom: boolean;
-  error?: PsetIssue | InputError;
-  warning?: PsetIssue;
-}
-
-export interface SectionState {
-  name: SectionName;
-  fields: FieldState[];
-}
 
 export interface StepState extends StepValues {
   id: number;
-  sections: SectionState[];
+  fields: FieldState[];
   /** Concerns the step as a whole. */
   warning?: PsetIssue;
 }
@@ -42,19 +28,15 @@ export interface FormEvaluation {
   /** Unless `isValid`, its numbers may be null, and it serves only for comparison. */
   pset: Pset;
   isValid: boolean;
-  sections: SectionState[];
+  /** False while a target is missing or invalid, so that nothing can be suggested from it. */
+  hasTargets: boolean;
+  /** Excludes the fields of the steps. */
+  fields: FieldState[];
   /** Empty unless the strategy is multi-step. */
   steps: StepState[];
+  allFields: FieldState[];
   nameError?: PsetIssue;
   stepsError?: PsetIssue;
-}
-
-/** The fields of the Pset itself, or of one step. */
-interface FieldGroup {
-  layout: Layout;
-  entries: FieldEntries;
-  suggestions: ParameterValues;
-  values: ParameterValues;
 }
 
 export function evaluateForm(form: PsetForm, ranges: ToolRanges): FormEvaluation {
@@ -66,36 +48,33 @@ export function evaluateForm(form: PsetForm, ranges: ToolRanges): FormEvaluation
 
   const pset = buildPset(form, group.values, stepGroups);
   const validation = validatePset(pset, ranges);
-  const sections = createSections(group, validation);
-  const steps = stepGroups.map(({ id, type, ...stepGroup }, stepIndex) => ({
-    id,
-    type,
+  const fields = createFieldStates(group, validation);
+  const steps = stepGroups.map((stepGroup, stepIndex) => ({
+    id: stepGroup.id,
+    type: stepGroup.type,
     values: stepGroup.values,
-    sections: createSections(stepGroup, validation, stepIndex),
+    fields: createFieldStates(stepGroup, validation, stepIndex),
     warning: findIssue(validation.warnings, 'steps', stepIndex),
   }));
+  const allFields = [...steps.flatMap(step => step.fields), ...fields];
   return {
     pset,
-    isValid: validation.errors.length === 0 && !hasError(listFields({ sections, steps })),
-    sections,
+    isValid: validation.errors.length === 0 && !hasError(allFields),
+    hasTargets: !hasError(allFields.filter(({ field }) => isTarget(field))),
+    fields,
     steps,
+    allFields,
     nameError: findIssue(validation.errors, 'name'),
     stepsError: findIssue(validation.errors, 'steps'),
   };
 }
 
-/** The fields of the Pset and of its steps, optionally only those of one section. */
-export function listFields(
-  { sections, steps = [] }: { sections: SectionState[]; steps?: StepState[] },
-  sectionName?: SectionName,
-): FieldState[] {
-  return [...steps.flatMap(step => step.sections), ...sections]
-    .filter(section => sectionName === undefined || section.name === sectionName)
-    .flatMap(section => section.fields);
-}
-
-export function hasError(fields: FieldState[]): boolean {
-  return fields.some(field => field.error !== undefined);
+/** True if the form describes another Pset than `uneditedPset`, or holds unparsable text. */
+export function hasEdits({ pset, allFields }: FormEvaluation, uneditedPset: Pset): boolean {
+  const hasUnparsableText = allFields.some(
+    ({ value, input }) => value === null && input?.text.trim(),
+  );
+  return hasUnparsableText || !isEqual(pset, uneditedPset);
 }
 
 function createSuggestionContext(entries: FieldEntries, ranges: ToolRanges): SuggestionContext {
@@ -136,57 +115,4 @@ function buildPset(form: PsetForm, values: ParameterValues, steps: StepValues[])
     ...values,
     ...(strategy === 'multi_step' && { steps: steps.map(createStep) }),
   } as Pset;
-}
-
-function createSections(
-  group: FieldGroup,
-  validation: PsetValidation,
-  stepIndex?: number,
-): SectionState[] {
-  const sections = group.layout.map(([name, parameters]) => ({
-    name,
-    fields: parameters.map(field => createFieldState({ field, stepIndex }, group, validation)),
-  }));
-  // An invalid target makes its suggestions invalid too. Only the cause is worth reporting.
-  const fields = listFields({ sections });
-  if (hasError(fields.filter(field => !isSuggested(field)))) {
-    fields.filter(isSuggested).forEach(field => (field.error = undefined));
-  }
-  return sections;
-}
-
-function createFieldState(
-  { field, stepIndex }: ParameterPath,
-  { entries, suggestions, values }: FieldGroup,
-  { errors, warnings }: PsetValidation,
-): FieldState {
-  const entry = entries[field];
-  const value = values[field] ?? null;
-  const inputError = value === null ? (entry?.inputError ?? EMPTY_ERROR) : undefined;
-  // An empty minimum of a torque step means that the step has no lower limit.
-  const isOmitted =
-    inputError?.code === 'empty' && field === 'torqueMin' && stepIndex !== undefined;
-  const error = inputError && !isOmitted ? inputError : findIssue(errors, field, stepIndex);
-  return {
-    field,
-    stepIndex,
-    value,
-    input: entry?.input,
-    hasEntry: entry !== undefined,
-    isCustom: field in suggestions && value !== suggestions[field],
-    error,
-    warning: error ? undefined : findIssue(warnings, field, stepIndex),
-  };
-}
-
-function isSuggested({ field, hasEntry }: FieldState): boolean {
-  return !hasEntry && field !== 'torqueTarget' && field !== 'angleTarget';
-}
-
-function findIssue(
-  issues: PsetIssue[],
-  field: PsetIssue['field'],
-  stepIndex?: number,
-): PsetIssue | undefined {
-  return issues.find(issue => issue.field === field && issue.stepIndex === stepIndex);
 }

@@ -58,6 +58,24 @@ export function parseEntry(
   return { value: knownTorqueNm ?? convertToNm(parsed.value, input.unit), input };
 }
 
+/** The text of a field: as typed, or else the value in `unit`, ungrouped so that it can be edited. */
+export function formatEntry(
+  parameter: Parameter,
+  { value, input }: FieldEntry,
+  unit: TorqueUnit,
+  decimalSeparator: string,
+): string {
+  if (value === null || input?.unit === unit) {
+    return input?.text ?? '';
+  }
+  if (PARAMETER_QUANTITIES[parameter] !== 'torque') {
+    return String(value);
+  }
+  const torque = convertFromNm(value, unit);
+  const text = Number.isInteger(torque) ? torque.toFixed(1) : String(torque);
+  return text.replace('.', decimalSeparator);
+}
+
 export function createEntries(values: ParameterValues): FieldEntries {
   return Object.fromEntries(
     PARAMETERS.filter(parameter => parameter in values).map(parameter => [

@@ -123,10 +123,9 @@ export function addStep(form: PsetForm, type: StepType, ranges: ToolRanges): Pse
   return { ...form, steps: [...form.steps, { id: getNextStepId(form.steps), type, entries }] };
 }
 
-export function moveStep(form: PsetForm, fromIndex: number, toIndex: number): PsetForm {
-  const steps = [...form.steps];
-  const movedSteps = steps.splice(fromIndex, 1);
-  steps.splice(toIndex, 0, ...movedSteps);
+export function moveStep(form: PsetForm, stepId: number, toIndex: number): PsetForm {
+  const { steps } = deleteStep(form, stepId);
+  steps.splice(toIndex, 0, ...form.steps.filter(step => step.id === stepId));
   return { ...form, steps };
 }
 

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { QueryContent } from '@/components/common/QueryContent';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { useOverlay } from '@/components/overlay/useOverlay';
+import type { VirtualPset } from '@/domain/pset';
+import { getVirtualDraftKey } from '@/domain/psetDraft';
+import { findToolModel, type ToolRanges } from '@/domain/toolModel';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useVirtualPset } from '@/hooks/useVirtualPsets';
+import type { LibraryScreenProps } from '@/navigation/routes';
+import { useToolIfConnected } from '@/stores/useConnectionStore';
+
+import { PsetEditor } from './components/PsetEditor';
+import { usePsetEditor } from './usePsetEditor';
+
+interface VirtualEditorProps {
+  targetModel: string;
+  /** Absent for a new virtual Pset. */
+  virtualPset?: VirtualPset;
+}
+
+export function VirtualPsetEditorScreen({
+  route: { params },
+}: LibraryScreenProps<'VirtualPsetEditor'>): ReactElement {
+  return 'virtualPsetId' in params ? (
+    <SavedPsetLoader key={params.virtualPsetId} virtualPsetId={params.virtualPsetId} />
+  ) : (
+    <RangeResolver key={params.targetModel} targetModel={params.targetModel} />
+  );
+}
+
+function SavedPsetLoader({ virtualPsetId }: { virtualPsetId: string }): ReactElement {
+  const { t } = useTranslation('psetEditor');
+  const query = useVirtualPset(virtualPsetId);
+  if (query.data) {
+    return <RangeResolver targetModel={query.data.targetModel} virtualPset={query.data} />;
+  }
+  return (
+    <UnavailableEditor>
+      <QueryContent query={query}>
+        {() => (
+          <EmptyState
+            icon="file-question-outline"
+            title={t('deleted.title')}
+            message={t('deleted.message')}
+          />
+        )}
+      </QueryContent>
+    </UnavailableEditor>
+  );
+}
+
+/** A connected tool's own ranges take precedence over those of the model catalogue. */
+function RangeResolver(editorProps: VirtualEditorProps): ReactElement {
+  const { t } = useTranslation('psetEditor');
+  const model = editorProps.targetModel;
+  const toolInfo = useToolIfConnected()?.info;
+  const ranges = (toolInfo?.model === model ? toolInfo : findToolModel(model))?.ranges;
+  if (ranges) {
+    return <VirtualEditor {...editorProps} ranges={ranges} />;
+  }
+  return (
+    <UnavailableEditor>
+      <EmptyState
+        icon="usb"
+        title={t('unknownModel.title', { model })}
+        message={t('unknownModel.message')}
+      />
+    </UnavailableEditor>
+  );
+}
+
+function VirtualEditor({
+  targetModel,
+  virtualPset,
+  ranges,
+}: VirtualEditorProps & { ranges: ToolRanges }): ReactElement {
+  const { t } = useTranslation(['psetEditor', 'common']);
+  const navigation = useNavigation();
+  const { draftService, virtualPsetService } = useServices();
+  const { showToast } = useOverlay();
+  const id = virtualPset?.id;
+  const draftKey = getVirtualDraftKey(id === undefined ? { targetModel } : { virtualPsetId: id });
+  const editor = usePsetEditor({
+    draftKey,
+    storedPset: virtualPset?.pset ?? null,
+    defaultName: t('defaultName'),
+    ranges,
+  });
+
+  const save = useAction(async () => {
+    const pset = editor.submitForm();
+    if (pset) {
+      await virtualPsetService.saveVirtualPset({ id, targetModel, pset });
+      draftService.discardDraft(draftKey);
+      showToast(t('saved', { name: pset.name }));
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <PsetEditor editor={editor} location="library" title={t('virtualTitle')} subtitle={targetModel}>
+      <Button
+        icon="content-save-outline"
+        label={t('common:save')}
+        isBusy={save.isPending}
+        onPress={save.run}
+      />
+    </PsetEditor>
+  );
+}
+
+function UnavailableEditor({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation('psetEditor');
+  return (
+    <Screen header={<ScreenHeader title={t('virtualTitle')} />}>
+      <ScreenScrollView>{children}</ScreenScrollView>
+    </Screen>
+  );
+}
