@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
 import { ConnectScreen } from '@/screens/connect/ConnectScreen';
 import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
+import { PsetEditorScreen } from '@/screens/psetEditor/PsetEditorScreen';
 import { GeneralSetupScreen } from '@/screens/setup/GeneralSetupScreen';
 import { WifiScreen } from '@/screens/setup/WifiScreen';
 import { useConnectionStore } from '@/stores/useConnectionStore';
@@ -28,6 +29,7 @@ export function ToolStack(): ReactElement {
       {isConnected && (
         <Stack.Group>
           {/* These need the connected tool. */}
+          <Stack.Screen name="PsetEditor" component={PsetEditorScreen} />
           <Stack.Screen name="GeneralSetup" component={GeneralSetupScreen} />
           <Stack.Screen name="Wifi" component={WifiScreen} />
           <></>
