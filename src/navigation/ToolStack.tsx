@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
 import { ConnectScreen } from '@/screens/connect/ConnectScreen';
+import { FirmwareScreen } from '@/screens/firmware/FirmwareScreen';
 import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
 import { PsetEditorScreen } from '@/screens/psetEditor/PsetEditorScreen';
 import { GeneralSetupScreen } from '@/screens/setup/GeneralSetupScreen';
@@ -26,6 +27,7 @@ export function ToolStack(): ReactElement {
   return (
     <Stack.Navigator {...createStackProps(isConnected ? LIST_PANES : {})}>
       <Stack.Screen name="ToolStart" component={isConnected ? ToolHomeRoute : ConnectScreen} />
+      <Stack.Screen name="Firmware" component={FirmwareScreen} />
       {isConnected && (
         <Stack.Group>
           {/* These need the connected tool. */}

@@ -10,6 +10,9 @@ import { SyncService } from './cloud/SyncService';
 import { ConnectionService } from './ConnectionService';
 import { DraftService } from './DraftService';
 import { ExportService } from './ExportService';
+import { FirmwareDownloadService } from './firmware/FirmwareDownloadService';
+import { FirmwareFileService } from './firmware/FirmwareFileService';
+import { UpgradeService } from './firmware/UpgradeService';
 import { KeepAwakeService } from './KeepAwakeService';
 import { PsetService } from './PsetService';
 import { CurveService } from './results/CurveService';
@@ -26,6 +29,9 @@ export interface Services extends ServiceContext {
   accountService: AccountService;
   catalogueService: CatalogueService;
   syncService: SyncService;
+  firmwareFileService: FirmwareFileService;
+  firmwareDownloadService: FirmwareDownloadService;
+  upgradeService: UpgradeService;
   psetService: PsetService;
   virtualPsetService: VirtualPsetService;
   toolRecordService: ToolRecordService;
@@ -39,11 +45,19 @@ export interface Services extends ServiceContext {
 export async function createServices(platform: Platform): Promise<Services> {
   const context = await createServiceContext(platform);
   const accountService = await AccountService.load(context);
+  const firmwareFileService = new FirmwareFileService(context);
   const services: Services = {
     ...context,
     accountService,
     catalogueService: await CatalogueService.load(context),
     syncService: new SyncService(context, accountService),
+    firmwareFileService,
+    firmwareDownloadService: new FirmwareDownloadService(
+      context,
+      accountService,
+      firmwareFileService,
+    ),
+    upgradeService: new UpgradeService(context, firmwareFileService),
     psetService: new PsetService(context),
     virtualPsetService: new VirtualPsetService(context),
     toolRecordService: new ToolRecordService(context),

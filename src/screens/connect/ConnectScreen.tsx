@@ -11,14 +11,21 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 
 import { DeviceSection } from './components/DeviceSection';
 import { NoDeviceSection } from './components/NoDeviceSection';
+import { UnfinishedUpgrades } from './components/UnfinishedUpgrades';
 import { UnsupportedSection } from './components/UnsupportedSection';
+import { UpgradeModeView } from './components/UpgradeModeView';
 import { useDeviceSelection } from './useDeviceSelection';
+import { useUpgradeMode } from './useUpgradeMode';
 
 export function ConnectScreen(): ReactElement {
   const { t } = useTranslation(['connect', 'common']);
   const selection = useDeviceSelection();
   const { phase, selectedDevice, failureCode, connectDevice } = selection;
+  const upgradeMode = useUpgradeMode();
 
+  if (upgradeMode) {
+    return <UpgradeModeView {...upgradeMode} />;
+  }
   return (
     <Screen
       header={
@@ -40,6 +47,7 @@ export function ConnectScreen(): ReactElement {
       }
     >
       <ScreenScrollView>
+        <UnfinishedUpgrades device={selectedDevice} />
         {phase === 'unsupported' && <UnsupportedSection />}
         {phase !== 'unsupported' && !selectedDevice && <NoDeviceSection />}
         {selectedDevice && <DeviceSection selection={selection} />}

@@ -11,6 +11,7 @@ import { LockedToolBanner } from '@/components/tool/LockedToolBanner';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { GAP } from '@/theme/metrics';
 
+import { FirmwareBanner } from './components/FirmwareBanner';
 import { HomeTiles } from './components/HomeTiles';
 import { ToolHero } from './components/ToolHero';
 
@@ -33,6 +34,7 @@ export function ToolHomeScreen(): ReactElement {
         <ToolHero />
         {/* Each notice renders only while it applies. */}
         <LockedToolBanner />
+        <FirmwareBanner />
         <View style={styles.cards}>{/* Two to a line. */}</View>
         <HomeTiles />
       </ScreenScrollView>
