@@ -27,6 +27,10 @@ export function saveVirtualPset(executor: SqlExecutor, virtualPset: VirtualPset)
   return replaceRow(executor, 'virtual_psets', row);
 }
 
+export async function deleteVirtualPset(executor: SqlExecutor, id: string): Promise<void> {
+  await executor.execute('DELETE FROM virtual_psets WHERE id = ?', [id]);
+}
+
 function parseVirtualPsetRow(row: VirtualPsetRow): VirtualPset {
   return { ...row, pset: JSON.parse(row.pset) };
 }

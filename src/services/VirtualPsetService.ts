@@ -1,11 +1,14 @@
 import { v4 as createUuid } from 'uuid';
 
 import {
+  deleteVirtualPset,
   findVirtualPset,
   listVirtualPsets,
   saveVirtualPset,
 } from '@/database/virtualPsetRepository';
+import { createUniqueName } from '@/domain/library/uniqueName';
 import type { VirtualPset } from '@/domain/pset';
+import { MAX_PSET_NAME_LENGTH } from '@/domain/psetValidation';
 
 import type { ServiceContext } from './ServiceContext';
 
@@ -30,5 +33,19 @@ export class VirtualPsetService {
     await saveVirtualPset(this.context.database, virtualPset);
     this.context.events.emit('recordsChanged', 'virtualPsets');
     return virtualPset;
+  }
+
+  /** Saves a new virtual Pset, numbering its name if the model already has one of that name. */
+  async saveCopy({ targetModel, pset }: VirtualPsetInput): Promise<VirtualPset> {
+    const usedNames = (await this.listVirtualPsets())
+      .filter(other => other.targetModel === targetModel)
+      .map(other => other.pset.name);
+    const name = createUniqueName(pset.name, new Set(usedNames), MAX_PSET_NAME_LENGTH);
+    return this.saveVirtualPset({ targetModel, pset: { ...pset, name } });
+  }
+
+  async deleteVirtualPset(id: string): Promise<void> {
+    await deleteVirtualPset(this.context.database, id);
+    this.context.events.emit('recordsChanged', 'virtualPsets');
   }
 }

@@ -1,0 +1,43 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Tag } from '@/components/common/Tag';
+import { PsetTarget } from '@/components/pset/PsetTarget';
+import { findPsetIncompatibility } from '@/domain/library/psetCompatibility';
+import type { VirtualPset } from '@/domain/pset';
+import { useConnectionStore } from '@/stores/useConnectionStore';
+
+interface VirtualPsetRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' | 'children'> {
+  virtualPset: Pick<VirtualPset, 'targetModel' | 'pset'>;
+}
+
+/** A virtual Pset, tagged with the reason if it does not fit the connected tool. */
+export function VirtualPsetRow({ virtualPset, ...rowProps }: VirtualPsetRowProps): ReactElement {
+  const { t } = useTranslation(['library', 'psets']);
+  const toolInfo = useConnectionStore(state => state.phase === 'connected' && state.tool?.info);
+  const incompatibility = toolInfo && findPsetIncompatibility(virtualPset, toolInfo);
+  const { targetModel, pset } = virtualPset;
+
+  return (
+    <ListRow
+      title={pset.name}
+      subtitle={`${targetModel} · ${t(`psets:strategies.${pset.strategy}`)}`}
+      leading={<IconTile icon="tune-variant" tone="info" />}
+      trailing={<PsetTarget pset={pset} />}
+      {...rowProps}
+    >
+      {incompatibility && (
+        <View style={styles.tag}>
+          <Tag tone="warning" label={t(`incompatible.${incompatibility.reason}.tag`)} />
+        </View>
+      )}
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { marginTop: 4 },
+});

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChangeList } from '@/components/common/ChangeList';
+import { useOverlay } from '@/components/overlay/useOverlay';
+import { useSelectSlot } from '@/components/pset/useSelectSlot';
+import { useWritePset } from '@/components/pset/useWritePset';
+import type { SlottedPset } from '@/domain/pset';
+import { getToolName, type ToolState } from '@/domain/tool';
+import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
+import { useServices } from '@/hooks/useServices';
+
+export type SlotCommandName = 'setActive' | 'saveToLibrary' | 'copyToSlot' | 'clearSlot';
+type SlotCommands = Record<
+  SlotCommandName,
+  (source: SlottedPset, tool: ToolState) => Promise<void>
+>;
+
+/** What the menu of a used slot does. `tool` is the reading that the user saw. */
+export function useSlotCommands(): SlotCommands {
+  const { t } = useTranslation(['psetList', 'psets']);
+  const { psetService, virtualPsetService } = useServices();
+  const { confirmAction, showToast } = useOverlay();
+  const describeChanges = useDescribePsetChanges();
+  const selectSlot = useSelectSlot();
+  const writePset = useWritePset();
+
+  return {
+    async setActive({ slot, pset }, tool) {
+      const isConfirmed = await confirmAction({
+        title: t('psets:activation.title', { slot }),
+        subtitle: t('activate.subtitle', { name: pset.name, toolName: getToolName(tool) }),
+        content: <ChangeList changes={describeChanges(null, pset)} />,
+        confirmLabel: t('psets:activation.confirm'),
+      });
+      if (isConfirmed) {
+        await psetService.setActiveSlot(tool, slot);
+        showToast(t('psets:activation.done', { slot }));
+      }
+    },
+
+    async saveToLibrary({ pset }, tool) {
+      const copy = await virtualPsetService.saveCopy({ targetModel: tool.info.model, pset });
+      showToast(t('saved', { name: copy.pset.name }));
+    },
+
+    async copyToSlot({ slot, pset }, tool) {
+      const targetSlot = await selectSlot(tool, t('copyTitle', { name: pset.name }), slot);
+      if (targetSlot !== undefined) {
+        await writePset(tool, targetSlot, pset);
+      }
+    },
+
+    async clearSlot({ slot, pset }, tool) {
+      const isConfirmed = await confirmAction({
+        title: t('clear.title', { slot }),
+        subtitle: t('clear.subtitle', { name: pset.name, toolName: getToolName(tool) }),
+        confirmLabel: t('menu.clear'),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await psetService.clearSlot(tool, slot);
+        showToast(t('clear.done', { slot }));
+      }
+    },
+  };
+}
