@@ -1,7 +1,7 @@
 import { TABLET_VIEWPORT } from '../support/browser';
 import { captureState } from '../support/screenshots';
 
-const WITH_PANEL = { panel: 'visible' };
+const WITH_PANEL = { panel: 'visible', link: 'benchmark' };
 
 captureState('simulator-docked', async app => {
   await app.page.setViewportSize(TABLET_VIEWPORT);
