@@ -6,6 +6,8 @@ import { ConnectScreen } from '@/screens/connect/ConnectScreen';
 import { FirmwareScreen } from '@/screens/firmware/FirmwareScreen';
 import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
 import { PsetEditorScreen } from '@/screens/psetEditor/PsetEditorScreen';
+import { LoadFromLibraryScreen } from '@/screens/psetList/LoadFromLibraryScreen';
+import { PsetListScreen } from '@/screens/psetList/PsetListScreen';
 import { GeneralSetupScreen } from '@/screens/setup/GeneralSetupScreen';
 import { WifiScreen } from '@/screens/setup/WifiScreen';
 import { useConnectionStore } from '@/stores/useConnectionStore';
@@ -18,6 +20,7 @@ const Stack = createNativeStackNavigator<ToolStackParamList>();
 
 const LIST_PANES = {
   ToolStart: <ToolHomeScreen />,
+  PsetList: <PsetListScreen />,
 };
 
 /** An unplug removes the routes that were open, which returns the user to Connect. */
@@ -32,6 +35,8 @@ export function ToolStack(): ReactElement {
         <Stack.Group>
           {/* These need the connected tool. */}
           <Stack.Screen name="PsetEditor" component={PsetEditorScreen} />
+          <Stack.Screen name="PsetList" component={PsetListScreen} />
+          <Stack.Screen name="LoadFromLibrary" component={LoadFromLibraryScreen} />
           <Stack.Screen name="GeneralSetup" component={GeneralSetupScreen} />
           <Stack.Screen name="Wifi" component={WifiScreen} />
           <></>

@@ -11,8 +11,10 @@ import { LockedToolBanner } from '@/components/tool/LockedToolBanner';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 import { GAP } from '@/theme/metrics';
 
+import { ActivePsetCard } from './components/ActivePsetCard';
 import { FirmwareBanner } from './components/FirmwareBanner';
 import { HomeTiles } from './components/HomeTiles';
+import { PsetsCard } from './components/PsetsCard';
 import { ToolHero } from './components/ToolHero';
 
 export function ToolHomeScreen(): ReactElement {
@@ -35,7 +37,11 @@ export function ToolHomeScreen(): ReactElement {
         {/* Each notice renders only while it applies. */}
         <LockedToolBanner />
         <FirmwareBanner />
-        <View style={styles.cards}>{/* Two to a line. */}</View>
+        <ActivePsetCard />
+        <View style={styles.cards}>
+          {/* Two to a line. */}
+          <PsetsCard />
+        </View>
         <HomeTiles />
       </ScreenScrollView>
     </Screen>
