@@ -35,6 +35,7 @@ type StorageErrorCode = 'storage_full' | 'database_unavailable' | 'database_too_
 type FileErrorCode =
   | 'file_unreadable'
   | 'file_too_large'
+  | 'file_too_many_psets'
   | 'file_unrelated'
   | 'file_truncated'
   | 'file_edited'
