@@ -2,6 +2,15 @@
 import { roundDecimal } from './decimal';
 import type { Pset, Step } from './pset';
 import {
+  ANGLE_CONTROL_ERROR_RULES,
+  ERROR_RULES,
+  isViolated,
+  PREVAILING_STEP_ERROR_RULES,
+  type Rule,
+  type RuleCode,
+  WARNING_RULES,
+} from './psetOrderRules';
+import {
   getStepValues,
   type Parameter,
   PARAMETER_QUANTITIES,
@@ -38,24 +47,15 @@ type PsetErrorCode =
   | 'above_maximum'
   | 'above_tool_maximum'
   | 'below_tool_minimum'
-  | 'min_above_target'
-  | 'max_below_target'
-  | 'min_above_max'
-  | 'not_below_target'
-  | 'not_below_torque_min'
-  | 'not_below_torque_max'
-  | 'not_above_prevailing_max'
-  | 'not_above_window_start'
   | 'too_few_steps'
   | 'too_many_steps'
   | 'final_step_type'
   | 'final_min_missing';
 
-type PsetWarningCode =
-  'below_rated_minimum' | 'target_equals_limit' | 'leading_delay' | 'falling_target';
+type PsetWarningCode = 'below_rated_minimum' | 'leading_delay' | 'falling_target';
 
 export interface PsetIssue {
-  code: PsetErrorCode | PsetWarningCode;
+  code: PsetErrorCode | PsetWarningCode | RuleCode;
   /** `steps` is the step list, or with a `stepIndex` that step as a whole. */
   field: Parameter | 'name' | 'steps';
   /** Zero-based; absent for a field of the Pset itself. */
@@ -70,51 +70,6 @@ export interface PsetValidation {
   errors: PsetIssue[];
   warnings: PsetIssue[];
 }
-
-const COMPARISONS = {
-  '>': (value: number, limit: number) => value > limit,
-  '>=': (value: number, limit: number) => value >= limit,
-  '<': (value: number, limit: number) => value < limit,
-  '<=': (value: number, limit: number) => value <= limit,
-  '=': (value: number, limit: number) => value === limit,
-};
-
-/** Reports `code` at `field` if both parameters are present and the comparison is true. */
-type Rule = [
-  field: Parameter,
-  comparison: keyof typeof COMPARISONS,
-  limitField: Parameter,
-  code: PsetIssue['code'],
-];
-
-const ERROR_RULES: Rule[] = [
-  ['torqueMin', '>', 'torqueTarget', 'min_above_target'],
-  ['torqueMax', '<', 'torqueTarget', 'max_below_target'],
-  ['angleMin', '>', 'angleTarget', 'min_above_target'],
-  ['angleMax', '<', 'angleTarget', 'max_below_target'],
-  ['angleMin', '>', 'angleMax', 'min_above_max'],
-  ['windowEndAngle', '<=', 'windowStartAngle', 'not_above_window_start'],
-  ['prevailingMin', '>', 'prevailingMax', 'min_above_max'],
-  ['prevailingMax', '>=', 'torqueTarget', 'not_below_target'],
-  ['thresholdTorque', '>=', 'torqueTarget', 'not_below_target'],
-  ['thresholdTorque', '<=', 'prevailingMax', 'not_above_prevailing_max'],
-  ['downshiftTorque', '>=', 'torqueTarget', 'not_below_target'],
-  ['downshiftTorque', '<=', 'prevailingMax', 'not_above_prevailing_max'],
-];
-
-/** Angle control has no torque target, so its other torques are bounded by the limits. */
-const ANGLE_CONTROL_ERROR_RULES: Rule[] = [
-  ['torqueMin', '>', 'torqueMax', 'min_above_max'],
-  ['thresholdTorque', '>=', 'torqueMin', 'not_below_torque_min'],
-  ['downshiftTorque', '>=', 'torqueMax', 'not_below_torque_max'],
-];
-
-const WARNING_RULES: Rule[] = [
-  ['torqueTarget', '=', 'torqueMin', 'target_equals_limit'],
-  ['torqueTarget', '=', 'torqueMax', 'target_equals_limit'],
-  ['angleTarget', '=', 'angleMin', 'target_equals_limit'],
-  ['angleTarget', '=', 'angleMax', 'target_equals_limit'],
-];
 
 export function validatePset(pset: Pset, ranges: ToolRanges): PsetValidation {
   const errors = [...findNameErrors(pset.name), ...findErrors(pset, ranges)];
@@ -148,12 +103,21 @@ function findNameErrors(name: string): PsetIssue[] {
 }
 
 function findErrors(values: ParameterValues, ranges: ToolRanges): PsetIssue[] {
-  const rangeErrors = PARAMETERS.flatMap(field => {
+  const errors: PsetIssue[] = [];
+  for (const field of PARAMETERS) {
     const value = values[field];
     const error = typeof value === 'number' && findRangeError(field, value, ranges);
-    return error ? [{ ...error, field, value }] : [];
-  });
-  return [...rangeErrors, ...findViolations(values, ERROR_RULES)];
+    if (error) {
+      errors.push({ ...error, field, value });
+    }
+  }
+  for (const rule of ERROR_RULES) {
+    // A field that is invalid itself is no limit for another.
+    if (isViolated(values, rule) && !findIssue(errors, rule.limitField)) {
+      errors.push(createIssue(values, rule));
+    }
+  }
+  return errors;
 }
 
 function findRangeError(
@@ -186,15 +150,11 @@ function findRangeError(
 }
 
 function findViolations(values: ParameterValues, rules: Rule[]): PsetIssue[] {
-  return rules.flatMap(([field, comparison, limitField, code]) => {
-    const value = values[field];
-    const limit = values[limitField];
-    const isViolated =
-      typeof value === 'number' &&
-      typeof limit === 'number' &&
-      COMPARISONS[comparison](value, limit);
-    return isViolated ? [{ code, field, value, limit }] : [];
-  });
+  return rules.filter(rule => isViolated(values, rule)).map(rule => createIssue(values, rule));
+}
+
+function createIssue(values: ParameterValues, { code, field, limitField }: Rule): PsetIssue {
+  return { code, field, value: values[field] ?? undefined, limit: values[limitField] ?? undefined };
 }
 
 function findStepErrors(steps: Step[], ranges: ToolRanges): PsetIssue[] {
@@ -203,12 +163,8 @@ function findStepErrors(steps: Step[], ranges: ToolRanges): PsetIssue[] {
   return steps.flatMap((step, stepIndex) => {
     const errors = findErrors(getStepValues(step), ranges);
     if (step.type === 'prevailing') {
-      errors.push(
-        ...findViolations({ prevailingMax: step.max, torqueTarget, torqueMax }, [
-          ['prevailingMax', '>=', 'torqueTarget', 'not_below_target'],
-          ['prevailingMax', '>=', 'torqueMax', 'not_below_torque_max'],
-        ]),
-      );
+      const values = { prevailingMax: step.max, torqueTarget, torqueMax };
+      errors.push(...findViolations(values, PREVAILING_STEP_ERROR_RULES));
     }
     if (stepIndex === steps.length - 1 && step.type === 'torque' && step.min === null) {
       errors.push({ code: 'final_min_missing', field: 'torqueMin' });

@@ -17,8 +17,6 @@ import { createEntries, type FieldEntries, getEntryValues, parseEntry } from './
 import { type Layout, listParameters, STEP_LAYOUTS, STRATEGY_LAYOUTS } from './layout';
 import { suggestStepTarget } from './suggestions';
 
-export const SUGGESTED_DIRECTION = 'clockwise';
-
 const TORQUE_PARAMETERS = PARAMETERS.filter(
   parameter => PARAMETER_QUANTITIES[parameter] === 'torque',
 );
@@ -59,7 +57,7 @@ export function createBlankForm(name: string, units: TorqueUnit): PsetForm {
       units,
       mode: 'assembly',
       strategy: 'torque_control',
-      direction: SUGGESTED_DIRECTION,
+      direction: 'clockwise',
       reverseAllowed: true,
     },
     entries: {},
@@ -136,7 +134,7 @@ export function deleteStep(form: PsetForm, stepId: number): PsetForm {
 /** `hidden` covers what Assembly mode hides, and `all` also what follows from a target. */
 export type SuggestionScope = 'hidden' | 'all';
 
-/** Keeps what describes the joint, such as monitored limits, since no target implies it. */
+/** Keeps what describes the joint, such as its direction and monitored limits, since no target implies it. */
 export function applySuggestions(form: PsetForm, scope: SuggestionScope): PsetForm {
   function removeEntries(entries: FieldEntries, layout: Layout): FieldEntries {
     const derived = listParameters(layout).flatMap(target => DERIVED_PARAMETERS[target] ?? []);
@@ -149,7 +147,7 @@ export function applySuggestions(form: PsetForm, scope: SuggestionScope): PsetFo
 
   const { strategy } = form.settings;
   return {
-    ...changeSettings(form, { direction: SUGGESTED_DIRECTION }),
+    ...form,
     entries: removeEntries(form.entries, STRATEGY_LAYOUTS[strategy]),
     steps: form.steps.map(step =>
       strategy === 'multi_step'

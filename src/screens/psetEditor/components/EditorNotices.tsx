@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { getSectionFields } from '@/domain/psetForm/fieldState';
-import { SUGGESTED_DIRECTION } from '@/domain/psetForm/form';
 import { useEditorActions } from '@/screens/psetEditor/useEditorActions';
 import type { PsetEditorState } from '@/screens/psetEditor/usePsetEditor';
 
@@ -33,23 +32,29 @@ export function DraftNotice({ editor, location }: DraftNoticeProps): ReactElemen
 }
 
 /** Says that Assembly mode hides values which differ from the suggested ones. */
-export function CustomValuesNotice({ editor }: { editor: PsetEditorState }): ReactElement | null {
+export function CustomValuesNotice({ editor }: { editor: PsetEditorState }): ReactElement {
   const { t } = useTranslation('psetEditor');
   const { offerSuggestions } = useEditorActions(editor);
-  const customFields = getSectionFields(editor.evaluation.allFields, 'advanced').filter(
-    field => field.isCustom,
-  );
-  const isReversed = editor.form.settings.direction !== SUGGESTED_DIRECTION;
-  const customCount = customFields.length + (isReversed ? 1 : 0);
-  if (customCount === 0 || !editor.evaluation.hasTargets) {
-    return null;
-  }
+  const { pset, allFields, hasTargets } = editor.evaluation;
+  const customFields = getSectionFields(allFields, 'advanced').filter(field => field.isCustom);
   return (
-    <Banner
-      tone="info"
-      title={t('customValues.title', { count: customCount })}
-      message={t(isReversed ? 'customValues.counterclockwise' : 'customValues.message')}
-      action={{ label: t('suggestions.action'), onPress: () => offerSuggestions('hidden') }}
-    />
+    <>
+      {pset.direction === 'counterclockwise' && (
+        <Banner
+          tone="warning"
+          icon="rotate-left"
+          title={t('customValues.counterclockwise')}
+          message={t('customValues.message')}
+        />
+      )}
+      {hasTargets && customFields.length > 0 && (
+        <Banner
+          tone="info"
+          title={t('customValues.title', { count: customFields.length })}
+          message={t('customValues.message')}
+          action={{ label: t('suggestions.action'), onPress: () => offerSuggestions('hidden') }}
+        />
+      )}
+    </>
   );
 }
