@@ -6,9 +6,9 @@ import {
   listVirtualPsets,
   saveVirtualPset,
 } from '@/database/virtualPsetRepository';
-import { createUniqueName } from '@/domain/library/uniqueName';
+import { createNameAssigner } from '@/domain/library/psetImport';
 import type { VirtualPset } from '@/domain/pset';
-import { MAX_PSET_NAME_LENGTH } from '@/domain/psetValidation';
+import { getVirtualDraftKey } from '@/domain/psetDraft';
 
 import type { ServiceContext } from './ServiceContext';
 
@@ -36,16 +36,14 @@ export class VirtualPsetService {
   }
 
   /** Saves a new virtual Pset, numbering its name if the model already has one of that name. */
-  async saveCopy({ targetModel, pset }: VirtualPsetInput): Promise<VirtualPset> {
-    const usedNames = (await this.listVirtualPsets())
-      .filter(other => other.targetModel === targetModel)
-      .map(other => other.pset.name);
-    const name = createUniqueName(pset.name, new Set(usedNames), MAX_PSET_NAME_LENGTH);
-    return this.saveVirtualPset({ targetModel, pset: { ...pset, name } });
+  async saveCopy(original: VirtualPsetInput): Promise<VirtualPset> {
+    const assignUniqueName = createNameAssigner(await this.listVirtualPsets());
+    return this.saveVirtualPset(assignUniqueName(original));
   }
 
   async deleteVirtualPset(id: string): Promise<void> {
     await deleteVirtualPset(this.context.database, id);
+    this.context.draftService.discardDraft(getVirtualDraftKey({ virtualPsetId: id }));
     this.context.events.emit('recordsChanged', 'virtualPsets');
   }
 }

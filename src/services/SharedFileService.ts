@@ -1,0 +1,91 @@
+import { Buffer } from 'buffer';
+import { v4 as createUuid } from 'uuid';
+
+import { listVirtualPsets, saveVirtualPset } from '@/database/virtualPsetRepository';
+import { AppError, getErrorCode } from '@/domain/appError';
+import { createFileName } from '@/domain/fileName';
+import { MAX_PACKAGE_BYTE_COUNT } from '@/domain/firmware/firmwarePackage';
+import { checkFileSize } from '@/domain/library/fileEnvelope';
+import { type DuplicateResolution, planPsetImport } from '@/domain/library/psetImport';
+import {
+  readSharedFile,
+  type SharedContent,
+  type SharedPset,
+  writePsetFile,
+} from '@/domain/library/sharedFile';
+import type { ExternalFile } from '@/platform/files';
+
+import type { ServiceContext } from './ServiceContext';
+
+const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+
+/** The receiver of a zip deletes `cachedPath`. */
+type OpenedFile = SharedContent | { type: 'zip'; cachedPath: string };
+
+/** Shares and imports Pset files and backup files. */
+export class SharedFileService {
+  constructor(private readonly context: ServiceContext) {}
+
+  async sharePsets(psets: SharedPset[]): Promise<void> {
+    const nameParts =
+      psets.length === 1
+        ? psets.flatMap(({ pset, targetModel }) => [pset.name, targetModel])
+        : [`${psets.length} Psets`];
+    await this.shareJson(nameParts, Date.now(), writePsetFile(psets));
+  }
+
+  /** Recognises the file by its content and checks it. Nothing is stored. */
+  async openFile(file: ExternalFile): Promise<OpenedFile> {
+    // The content is unknown until the file is copied, so the larger limit applies first.
+    checkFileSize(file.byteCount ?? 0, MAX_PACKAGE_BYTE_COUNT);
+    const cachedPath = await copyToCache(file);
+    let openedFile: OpenedFile | undefined;
+    try {
+      openedFile = await this.readCachedFile(cachedPath);
+      return openedFile;
+    } finally {
+      if (openedFile?.type !== 'zip') {
+        await this.context.platform.fileStore.deletePath(cachedPath);
+      }
+    }
+  }
+
+  /** Saves every Pset to the Library, or none. */
+  async importPsets(psets: SharedPset[], resolution: DuplicateResolution): Promise<void> {
+    const { database, events } = this.context;
+    const updatedAt = Date.now();
+    await database.runTransaction(async transaction => {
+      const plan = planPsetImport(psets, await listVirtualPsets(transaction), resolution);
+      // The Library lists the last one saved first, and should show the file's order.
+      for (const { id = createUuid(), targetModel, pset } of plan.reverse()) {
+        await saveVirtualPset(transaction, { id, targetModel, pset, updatedAt });
+      }
+    });
+    events.emit('recordsChanged', 'virtualPsets');
+  }
+
+  private shareJson(nameParts: string[], at: number, text: string): Promise<void> {
+    const fileName = createFileName(nameParts, at, 'json');
+    return this.context.exportService.shareText(fileName, 'application/json', text);
+  }
+
+  private async readCachedFile(cachedPath: string): Promise<OpenedFile> {
+    const { fileStore } = this.context.platform;
+    const signature = await fileStore.readBytes(cachedPath, 0, ZIP_SIGNATURE.length);
+    if (ZIP_SIGNATURE.equals(Buffer.from(signature))) {
+      return { type: 'zip', cachedPath };
+    }
+    const byteCount = await fileStore.getFileSize(cachedPath);
+    checkFileSize(byteCount);
+    return readSharedFile(await fileStore.readBytes(cachedPath, 0, byteCount));
+  }
+}
+
+async function copyToCache(file: ExternalFile): Promise<string> {
+  try {
+    return await file.copyToCache();
+  } catch (cause) {
+    const code = getErrorCode(cause) === 'storage_full' ? 'storage_full' : 'file_unreadable';
+    throw new AppError(code, `Copying ${file.name} to the cache failed`, { cause });
+  }
+}
