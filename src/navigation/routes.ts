@@ -7,6 +7,7 @@ import type {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { HelpTopic } from '@/domain/helpTopic';
+import type { SharedContent } from '@/domain/library/sharedFile';
 import type { ResultKey } from '@/domain/result';
 
 interface ToolParams {
@@ -73,6 +74,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ErrorCodeDetail: { code: string };
   HelpArticle: { topic: HelpTopic };
+  ImportPreview: { fileName: string | null; content: SharedContent };
 };
 
 type TabStackScreenProps<

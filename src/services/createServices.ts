@@ -21,6 +21,7 @@ import type { ServiceContext } from './ServiceContext';
 import { runInBackground, type ServiceEvents } from './serviceEvents';
 import { SettingsService } from './SettingsService';
 import { SetupService } from './SetupService';
+import { SharedFileService } from './SharedFileService';
 import { ToolRecordService } from './ToolRecordService';
 import { ToolWriteService } from './ToolWriteService';
 import { VirtualPsetService } from './VirtualPsetService';
@@ -34,6 +35,7 @@ export interface Services extends ServiceContext {
   upgradeService: UpgradeService;
   psetService: PsetService;
   virtualPsetService: VirtualPsetService;
+  sharedFileService: SharedFileService;
   toolRecordService: ToolRecordService;
   setupService: SetupService;
   auditLogService: AuditLogService;
@@ -60,6 +62,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     upgradeService: new UpgradeService(context, firmwareFileService),
     psetService: new PsetService(context),
     virtualPsetService: new VirtualPsetService(context),
+    sharedFileService: new SharedFileService(context),
     toolRecordService: new ToolRecordService(context),
     setupService: new SetupService(context),
     auditLogService: new AuditLogService(context),
