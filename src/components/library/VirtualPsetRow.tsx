@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { Spinner } from '@/components/common/Spinner';
 import { Tag } from '@/components/common/Tag';
 import { PsetTarget } from '@/components/pset/PsetTarget';
 import { findPsetIncompatibility } from '@/domain/library/psetCompatibility';
@@ -12,10 +13,15 @@ import { useConnectionStore } from '@/stores/useConnectionStore';
 
 interface VirtualPsetRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' | 'children'> {
   virtualPset: Pick<VirtualPset, 'targetModel' | 'pset'>;
+  isBusy?: boolean;
 }
 
 /** A virtual Pset, tagged with the reason if it does not fit the connected tool. */
-export function VirtualPsetRow({ virtualPset, ...rowProps }: VirtualPsetRowProps): ReactElement {
+export function VirtualPsetRow({
+  virtualPset,
+  isBusy = false,
+  ...rowProps
+}: VirtualPsetRowProps): ReactElement {
   const { t } = useTranslation(['library', 'psets']);
   const toolInfo = useConnectionStore(state => state.phase === 'connected' && state.tool?.info);
   const incompatibility = toolInfo && findPsetIncompatibility(virtualPset, toolInfo);
@@ -26,7 +32,8 @@ export function VirtualPsetRow({ virtualPset, ...rowProps }: VirtualPsetRowProps
       title={pset.name}
       subtitle={`${targetModel} · ${t(`psets:strategies.${pset.strategy}`)}`}
       leading={<IconTile icon="tune-variant" tone="info" />}
-      trailing={<PsetTarget pset={pset} />}
+      trailing={isBusy ? <Spinner /> : <PsetTarget pset={pset} />}
+      aria-busy={isBusy}
       {...rowProps}
     >
       {incompatibility && (

@@ -5,7 +5,6 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListCardItem } from '@/components/common/ListCard';
 import { QueryContent } from '@/components/common/QueryContent';
-import { Spinner } from '@/components/common/Spinner';
 import { SearchField } from '@/components/form/SearchField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -16,7 +15,7 @@ import { VirtualPsetRow } from '@/components/library/VirtualPsetRow';
 import { createVirtualPsetSearch } from '@/domain/library/librarySearch';
 import type { VirtualPset } from '@/domain/pset';
 import { getToolName } from '@/domain/tool';
-import { useAction } from '@/hooks/useAction';
+import { useKeyedAction } from '@/hooks/useKeyedAction';
 import { useVirtualPsets } from '@/hooks/useVirtualPsets';
 import type { ToolScreenProps } from '@/navigation/routes';
 import { useConnectedTool } from '@/stores/useConnectionStore';
@@ -32,17 +31,16 @@ export function LoadFromLibraryScreen({
   const query = useVirtualPsets();
   const loadVirtualPset = useLoadVirtualPset();
   const [searchText, setSearchText] = useState('');
-  const [selectedId, setSelectedId] = useState<string>();
+  const { runForKey, busyKey } = useKeyedAction<string>();
   const search = useMemo(() => createVirtualPsetSearch(query.data ?? []), [query.data]);
   const matches = search(searchText);
   const hasVirtualPsets = !!query.data?.length;
 
-  const load = useAction(async (virtualPset: VirtualPset) => {
-    setSelectedId(virtualPset.id);
+  async function loadIntoSlot(virtualPset: VirtualPset): Promise<void> {
     if ((await loadVirtualPset(tool, virtualPset, slot)) && navigation.isFocused()) {
       navigation.goBack();
     }
-  });
+  }
 
   const emptyState = hasVirtualPsets ? (
     <NoMatches onShowAll={() => setSearchText('')} />
@@ -80,8 +78,8 @@ export function LoadFromLibraryScreen({
           <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
             <VirtualPsetRow
               virtualPset={item}
-              titleAccessory={load.isPending && item.id === selectedId && <Spinner />}
-              onPress={() => load.run(item)}
+              isBusy={item.id === busyKey}
+              onPress={() => runForKey(item.id, () => loadIntoSlot(item))}
             />
           </ListCardItem>
         )}

@@ -9,7 +9,7 @@ import { getToolName, type ToolState } from '@/domain/tool';
 import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
 import { useServices } from '@/hooks/useServices';
 
-export type SlotCommandName = 'setActive' | 'saveToLibrary' | 'copyToSlot' | 'clearSlot';
+type SlotCommandName = 'setActive' | 'saveToLibrary' | 'copyToSlot' | 'clearSlot';
 type SlotCommands = Record<
   SlotCommandName,
   (source: SlottedPset, tool: ToolState) => Promise<void>

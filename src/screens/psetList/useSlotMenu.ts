@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type MenuItem, useOverlay } from '@/components/overlay/useOverlay';
 import type { SlottedPset } from '@/domain/pset';
 import { findToolPset, type ToolState } from '@/domain/tool';
-import { useAction } from '@/hooks/useAction';
+import { useKeyedAction } from '@/hooks/useKeyedAction';
 import type { ToolNavigation } from '@/navigation/routes';
 
-import { type SlotCommandName, useSlotCommands } from './useSlotCommands';
+import { useSlotCommands } from './useSlotCommands';
 
 interface SlotMenu {
   openMenu(slot: number): void;
@@ -21,14 +20,10 @@ export function useSlotMenu(tool: ToolState): SlotMenu {
   const navigation = useNavigation<ToolNavigation>();
   const { showMenu } = useOverlay();
   const commands = useSlotCommands();
-  const action = useAction((runCommand: () => Promise<void>) => runCommand());
-  const [commandSlot, setCommandSlot] = useState<number | null>(null);
+  const { runForKey, busyKey } = useKeyedAction<number>();
 
-  function startCommand(name: SlotCommandName, source: SlottedPset): void {
-    action.run(() => {
-      setCommandSlot(source.slot);
-      return commands[name](source, tool);
-    });
+  function runCommand(name: keyof typeof commands, source: SlottedPset): void {
+    runForKey(source.slot, () => commands[name](source, tool));
   }
 
   function createLoadItem(slot: number): MenuItem {
@@ -57,20 +52,20 @@ export function useSlotMenu(tool: ToolState): SlotMenu {
         icon: 'play-circle-outline',
         tone: 'ok',
         isDisabled: isActive,
-        onPress: () => startCommand('setActive', source),
+        onPress: () => runCommand('setActive', source),
       },
       {
         label: t('menu.save'),
         icon: 'content-save-outline',
         tone: 'info',
-        onPress: () => startCommand('saveToLibrary', source),
+        onPress: () => runCommand('saveToLibrary', source),
       },
       createLoadItem(source.slot),
       {
         label: t('menu.copy'),
         icon: 'content-copy',
         tone: 'violet',
-        onPress: () => startCommand('copyToSlot', source),
+        onPress: () => runCommand('copyToSlot', source),
       },
       {
         label: t('menu.clear'),
@@ -78,7 +73,7 @@ export function useSlotMenu(tool: ToolState): SlotMenu {
         icon: 'eraser',
         tone: 'nok',
         isDisabled: isActive,
-        onPress: () => startCommand('clearSlot', source),
+        onPress: () => runCommand('clearSlot', source),
       },
     ];
   }
@@ -92,5 +87,5 @@ export function useSlotMenu(tool: ToolState): SlotMenu {
     });
   }
 
-  return { openMenu, busySlot: action.isPending ? commandSlot : null };
+  return { openMenu, busySlot: busyKey };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Banner } from '@/components/common/Banner';
+import { DraftBanner } from '@/components/pset/DraftBanner';
 import { useDraftStore } from '@/stores/useDraftStore';
 
 interface SlotDraftBannersProps {
@@ -12,7 +12,7 @@ interface SlotDraftBannersProps {
 
 /** One banner for each slot of this tool that has unsaved edits. */
 export function SlotDraftBanners({ toolSerial, onContinue }: SlotDraftBannersProps): ReactNode {
-  const { t } = useTranslation(['psetList', 'common']);
+  const { t } = useTranslation('psetList');
   // Selects only the slots, so that typing in the editor does not render the banners again.
   const slots = useDraftStore(
     useShallow(({ drafts }) =>
@@ -24,12 +24,6 @@ export function SlotDraftBanners({ toolSerial, onContinue }: SlotDraftBannersPro
   );
 
   return slots.map(slot => (
-    <Banner
-      key={slot}
-      tone="warning"
-      icon="pencil-outline"
-      title={t('draft', { slot })}
-      action={{ label: t('common:continue'), onPress: () => onContinue(slot) }}
-    />
+    <DraftBanner key={slot} title={t('draft', { slot })} onContinue={() => onContinue(slot)} />
   ));
 }

@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { VirtualPsetEditorScreen } from '@/screens/psetEditor/VirtualPsetEditorScreen';
+
+import { ListRoute } from './ListRoute';
+import type { LibraryStackParamList } from './routes';
+import { createStackProps } from './stackProps';
+
+const Stack = createNativeStackNavigator<LibraryStackParamList>();
+
+const LIST_PANES = { Library: <LibraryScreen /> };
+
+export function LibraryStack(): ReactElement {
+  return (
+    <Stack.Navigator {...createStackProps(LIST_PANES)}>
+      <Stack.Screen name="Library" component={LibraryRoute} />
+      <Stack.Screen name="VirtualPsetEditor" component={VirtualPsetEditorScreen} />
+    </Stack.Navigator>
+  );
+}
+
+function LibraryRoute(): ReactElement {
+  return (
+    <ListRoute icon="folder-multiple-outline">
+      <LibraryScreen />
+    </ListRoute>
+  );
+}

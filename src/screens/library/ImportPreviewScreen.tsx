@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { PsetImportPreview } from './components/PsetImportPreview';
+
+/** Shows what a checked file holds. Nothing is saved until the user confirms. */
+export function ImportPreviewScreen({ route }: RootScreenProps<'ImportPreview'>): ReactElement {
+  const { fileName, content } = route.params;
+  return <PsetImportPreview fileName={fileName} psets={content.psets} />;
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/components/common/Chip';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryContent } from '@/components/common/QueryContent';
+import { SearchField } from '@/components/form/SearchField';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenList } from '@/components/layout/ScreenList';
+import { NoMatches } from '@/components/library/NoMatches';
+import { useImportFile } from '@/hooks/useSharedFiles';
+
+import { EmptyLibrary } from './components/EmptyLibrary';
+import { LibraryListItem } from './components/LibraryListItem';
+import { NewPsetButton, NewPsetButtonSpacer } from './components/NewPsetButton';
+import { SelectionBar } from './components/SelectionBar';
+import { VirtualDraftBanners } from './components/VirtualDraftBanners';
+import { LIBRARY_FILTERS, type LibraryFilter, useLibraryItems } from './useLibraryItems';
+import { usePsetSelection } from './usePsetSelection';
+import { useVirtualPsetMenu } from './useVirtualPsetMenu';
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation('library');
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<LibraryFilter>('all');
+  const selection = usePsetSelection();
+  const menu = useVirtualPsetMenu();
+  const importFile = useImportFile();
+  const { query, items, matchCounts } = useLibraryItems(
+    searchText,
+    selection.isActive ? 'virtualPsets' : filter,
+  );
+  const isSearching = searchText !== '';
+  const hasControls = isSearching || matchCounts.all > 0;
+
+  function showAllItems(): void {
+    setSearchText('');
+    setFilter('all');
+  }
+
+  const emptyState = isSearching ? (
+    <NoMatches onShowAll={showAllItems} />
+  ) : (
+    <EmptyLibrary filter={filter} importFile={importFile} />
+  );
+
+  return (
+    <Screen
+      header={
+        <PageHeader
+          title={t('title')}
+          action={
+            <IconButton
+              icon="tray-arrow-down"
+              label={t('import.action')}
+              isBusy={importFile.isPending}
+              onPress={importFile.run}
+            />
+          }
+        />
+      }
+      footer={selection.isActive && <SelectionBar selection={selection} />}
+    >
+      <ScreenList
+        data={items}
+        header={
+          <>
+            {hasControls && (
+              <SearchField
+                placeholder={t('search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            )}
+            {hasControls && !selection.isActive && (
+              <ChipRow>
+                {LIBRARY_FILTERS.map(option => (
+                  <Chip
+                    key={option}
+                    label={t(`filters.${option}`, { total: matchCounts[option] })}
+                    isSelected={option === filter}
+                    onPress={() => setFilter(option)}
+                  />
+                ))}
+              </ChipRow>
+            )}
+            <VirtualDraftBanners />
+          </>
+        }
+        renderItem={({ item }) => <LibraryListItem item={item} selection={selection} menu={menu} />}
+        ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
+        ListFooterComponent={NewPsetButtonSpacer}
+      />
+      {items.length > 0 && !selection.isActive && <NewPsetButton />}
+    </Screen>
+  );
+}
