@@ -1,10 +1,6 @@
 import type { AuditEntry } from '@/domain/audit';
-import {
-  type AuditCursor,
-  type AuditFilter,
-  type AuditPage,
-  getPeriodBounds,
-} from '@/domain/auditLog';
+import type { AuditCursor, AuditFilter, AuditPage } from '@/domain/auditLog';
+import { getPeriodBounds } from '@/domain/period';
 import type { SqlValue } from '@/platform/storage';
 
 import type { SqlExecutor } from './Database';

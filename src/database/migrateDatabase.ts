@@ -11,6 +11,7 @@ import { CREATE_CATALOGUES } from './migrations/007-catalogues';
 import { CREATE_CALIBRATION_RUNS } from './migrations/008-calibration-runs';
 import { CREATE_FIRMWARE } from './migrations/009-firmware';
 import { CREATE_LOG_FILES } from './migrations/010-log-files';
+import { CREATE_RESULT_TOTALS } from './migrations/011-result-totals';
 
 /** Append only: `user_version` stores how many have run, and a released one never changes. */
 const MIGRATIONS: string[][] = [
@@ -24,6 +25,7 @@ const MIGRATIONS: string[][] = [
   CREATE_CALIBRATION_RUNS,
   CREATE_FIRMWARE,
   CREATE_LOG_FILES,
+  CREATE_RESULT_TOTALS,
 ];
 
 /** Runs the missing migrations in one transaction, so that a failure changes nothing. */

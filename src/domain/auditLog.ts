@@ -1,24 +1,9 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
-
 import type { AuditAction, AuditEntry } from './audit';
-
-export const PERIOD_PRESETS = ['today', 'last7Days', 'last30Days'] as const;
-type PeriodPreset = (typeof PERIOD_PRESETS)[number];
-
-const PRESET_DAY_COUNTS: Record<PeriodPreset, number> = { today: 1, last7Days: 7, last30Days: 30 };
-
-/** Each end is any time within its local day, and both days are included. */
-export interface DayRange {
-  firstDay: number;
-  lastDay: number;
-}
-
-export type AuditPeriod = PeriodPreset | DayRange;
+import type { Period } from './period';
 
 /** A null field matches every entry. */
 export interface AuditFilter {
-  period: AuditPeriod | null;
+  period: Period | null;
   toolSerial: string | null;
   action: AuditAction | null;
 }
@@ -41,19 +26,4 @@ export interface AuditPage {
   entries: AuditLogEntry[];
   /** Null on the last page. */
   nextCursor: AuditCursor | null;
-}
-
-/** `startAt` is inclusive and `endAt` exclusive. Both are local midnights. */
-export function getPeriodBounds(
-  period: AuditPeriod,
-  now: number,
-): { startAt: number; endAt: number } {
-  const { firstDay, lastDay } =
-    typeof period === 'string'
-      ? { firstDay: addDays(now, 1 - PRESET_DAY_COUNTS[period]), lastDay: now }
-      : period;
-  return {
-    startAt: startOfDay(firstDay).getTime(),
-    endAt: startOfDay(addDays(lastDay, 1)).getTime(),
-  };
 }

@@ -3,24 +3,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/common/Chip';
+import { DayRangeSheet } from '@/components/overlay/DayRangeSheet';
 import { useOverlay } from '@/components/overlay/useOverlay';
-import { type AuditPeriod, type DayRange, PERIOD_PRESETS } from '@/domain/auditLog';
+import { type DayRange, type Period, PERIOD_PRESETS } from '@/domain/period';
 import { useAction } from '@/hooks/useAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
-
-import { DayRangeSheet } from './DayRangeSheet';
 
 const PERIOD_OPTIONS = ['all', ...PERIOD_PRESETS, 'day', 'range'] as const;
 type PeriodOption = (typeof PERIOD_OPTIONS)[number];
 
 interface PeriodChipProps {
-  period: AuditPeriod | null;
-  onChange(period: AuditPeriod | null): void;
+  period: Period | null;
+  onChange(period: Period | null): void;
 }
 
 export function PeriodChip({ period, onChange }: PeriodChipProps): ReactElement {
-  const { t } = useTranslation('audit');
+  const { t } = useTranslation(['audit', 'common']);
   const { formatDate } = useFormatters();
   const { datePicker } = useServices().platform;
   const { selectOption, showSheet } = useOverlay();
@@ -28,7 +27,7 @@ export function PeriodChip({ period, onChange }: PeriodChipProps): ReactElement 
   const dayRange = typeof period === 'string' ? null : period;
 
   /** Resolves to undefined if the user cancels. */
-  async function resolveOption(option: PeriodOption): Promise<AuditPeriod | null | undefined> {
+  async function resolveOption(option: PeriodOption): Promise<Period | null | undefined> {
     const initialRange = dayRange ?? { firstDay: Date.now(), lastDay: Date.now() };
     switch (option) {
       case 'all':
@@ -39,7 +38,11 @@ export function PeriodChip({ period, onChange }: PeriodChipProps): ReactElement 
       }
       case 'range':
         return showSheet<DayRange>(close => (
-          <DayRangeSheet initialRange={initialRange} onClose={close} />
+          <DayRangeSheet
+            initialRange={initialRange}
+            confirmLabel={t('showEntries')}
+            onClose={close}
+          />
         ));
       default:
         return option;
@@ -61,7 +64,10 @@ export function PeriodChip({ period, onChange }: PeriodChipProps): ReactElement 
   function formatDayRange({ firstDay, lastDay }: DayRange): string {
     return selectedOption === 'day'
       ? formatDate(firstDay)
-      : t('range.label', { firstDay: formatDate(firstDay), lastDay: formatDate(lastDay) });
+      : t('common:dayRange.label', {
+          firstDay: formatDate(firstDay),
+          lastDay: formatDate(lastDay),
+        });
   }
 
   return (
@@ -74,7 +80,7 @@ export function PeriodChip({ period, onChange }: PeriodChipProps): ReactElement 
   );
 }
 
-function getPeriodOption(period: AuditPeriod | null): PeriodOption {
+function getPeriodOption(period: Period | null): PeriodOption {
   if (period === null || typeof period === 'string') {
     return period ?? 'all';
   }

@@ -5,24 +5,30 @@ import { StyleSheet, View } from 'react-native';
 import { IconTile } from '@/components/common/IconTile';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
-import { ConfirmSheet } from '@/components/overlay/ConfirmSheet';
-import type { DayRange } from '@/domain/auditLog';
+import type { DayRange } from '@/domain/period';
 import { useAction } from '@/hooks/useAction';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
+import { ConfirmSheet } from './ConfirmSheet';
+
 const RANGE_END_ICONS = { firstDay: 'calendar-start', lastDay: 'calendar-end' } as const;
 
 interface DayRangeSheetProps {
   initialRange: DayRange;
+  confirmLabel: string;
   /** Receives nothing after Cancel. */
   onClose(range?: DayRange): void;
 }
 
 /** A day picked beyond the range's other end moves that end too, so the range is never reversed. */
-export function DayRangeSheet({ initialRange, onClose }: DayRangeSheetProps): ReactElement {
-  const { t } = useTranslation('audit');
+export function DayRangeSheet({
+  initialRange,
+  confirmLabel,
+  onClose,
+}: DayRangeSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { datePicker } = useServices().platform;
   const [range, setRange] = useState(initialRange);
@@ -38,8 +44,8 @@ export function DayRangeSheet({ initialRange, onClose }: DayRangeSheetProps): Re
 
   return (
     <ConfirmSheet
-      title={t('range.title')}
-      confirmLabel={t('range.confirm')}
+      title={t('dayRange.title')}
+      confirmLabel={confirmLabel}
       onClose={isConfirmed => onClose(isConfirmed ? range : undefined)}
       content={
         <View style={styles.rows}>
@@ -49,7 +55,7 @@ export function DayRangeSheet({ initialRange, onClose }: DayRangeSheetProps): Re
                 key={rangeEnd}
                 hasChevron
                 leading={<IconTile icon={RANGE_END_ICONS[rangeEnd]} tone="info" />}
-                title={t(`range.${rangeEnd}`)}
+                title={t(`dayRange.${rangeEnd}`)}
                 trailing={formatDate(range[rangeEnd])}
                 onPress={() => pickAction.run(rangeEnd)}
               />
