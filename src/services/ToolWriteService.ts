@@ -129,10 +129,7 @@ export class ToolWriteService {
     attempt: WriteAttempt,
   ): Promise<AppError | null> {
     try {
-      await write.send(client, detail => {
-        attempt.detail = detail;
-        return savePendingWrite(this.database, attempt);
-      });
+      await this.sendWrite(write, client, attempt);
     } catch (error) {
       const isRefusal = error instanceof AppError && !isLinkError(error);
       return isRefusal ? error : createUnconfirmedError(attempt, error);
@@ -144,6 +141,25 @@ export class ToolWriteService {
         : new AppError('read_back_mismatch', `Read-back differs after ${attempt.detail.kind}`);
     } catch (error) {
       return createUnconfirmedError(attempt, error);
+    }
+  }
+
+  private async sendWrite(
+    write: AuditedWrite,
+    client: ToolClient,
+    attempt: WriteAttempt,
+  ): Promise<void> {
+    let isSending = true;
+    try {
+      await write.send(client, async detail => {
+        // A late update would store a pending row for an attempt that already has its entry.
+        if (isSending) {
+          attempt.detail = detail;
+          await savePendingWrite(this.database, attempt);
+        }
+      });
+    } finally {
+      isSending = false;
     }
   }
 
