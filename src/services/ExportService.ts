@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { v4 as createUuid } from 'uuid';
 
 import { BYTE_ORDER_MARK, type CsvCell, formatCsvRows } from '@/domain/csv';
@@ -9,6 +10,8 @@ export type AppendCsvRows = (rows: CsvCell[][]) => Promise<void>;
 
 /** Writes a file into the cache and opens the share sheet with it. */
 export class ExportService {
+  /** Keeps the deletion of earlier exports from removing a concurrent export's directory. */
+  private readonly directoryMutex = new Mutex();
   private hasDeletedEarlierExports = false;
 
   constructor(
@@ -23,7 +26,9 @@ export class ExportService {
     writeContent: (path: string) => Promise<void>,
   ): Promise<void> {
     const { fileStore, shareSheet } = this.platform;
-    const outputDirectory = await this.createOutputDirectory();
+    const outputDirectory = await this.directoryMutex.runExclusive(() =>
+      this.createOutputDirectory(),
+    );
     const path = `${outputDirectory}/${fileName}`;
     try {
       await writeContent(path);
