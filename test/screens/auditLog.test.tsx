@@ -1,0 +1,244 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { AuditDetail } from '@/domain/audit';
+import type { FakePhone } from '@test/fakes/FakePhone';
+import { AUDIT_DETAILS, type EntryOptions, storeAuditEntries } from '@test/fixtures/audit';
+import { pressButton, renderConnectedApp, runExternalEvent, selectRadio } from '@test/support/app';
+
+async function openAuditLog(
+  entries: EntryOptions[],
+  faults?: Partial<FakePhone['database']['faults']>,
+) {
+  const { phone } = await renderConnectedApp();
+  await storeAuditEntries(phone.database, entries);
+  Object.assign(phone.database.faults, faults);
+  await pressButton('Audit');
+  return phone;
+}
+
+function createPsetWrite(slot: number, localTime: string): EntryOptions {
+  return { detail: { ...AUDIT_DETAILS.write_pset, slot }, at: Date.parse(localTime) };
+}
+
+function getTexts(pattern: RegExp) {
+  return screen.queryAllByText(pattern).map(text => text.props.children);
+}
+
+async function exportLines(phone: FakePhone) {
+  await pressButton('Export to CSV');
+  return phone.sharedFiles[0]!.text.trim().split('\r\n');
+}
+
+describe('wording', () => {
+  test.each<[AuditDetail['kind'], string, string]>([
+    ['write_pset', 'Pset 3 written', 'Torque target: from 12.0 to 13.5 N·m'],
+    ['clear_slot', 'Pset 3 cleared', 'Torque target: from 12.0 N·m to None'],
+    ['set_active_slot', 'Pset 3 set active', 'Active Pset: from Pset 1 to Pset 3 · Hinge M8'],
+    ['write_setup', 'General Setup written', 'Lock-out on NOK: from Off to On'],
+    ['set_clock', 'Time synced', 'Tool clock: from 4 minutes ahead to In sync'],
+    ['unlock', 'Unlocked after a NOK', 'Lock-out: from Locked to Unlocked'],
+    ['record_service', 'Service recorded', 'Cycles since service: from 6,940 to 0'],
+    ['write_wifi', 'Wi-Fi settings written', 'from Plant-Assembly to Plant-Trim'],
+    ['restore', 'Backup restored', 'Pset 2: from Empty to Striker M8'],
+    ['reset', 'Factory reset done', 'Pset 3: from Hinge M8'],
+    ['calibrate', 'Calibrated to 1.016', 'Calibration factor: from 1.000 to 1.016'],
+    ['upgrade', 'Firmware upgraded to 2.5.0', 'Firmware: from 2.4.1 to 2.5.0'],
+  ])('a %s entry reads "%s", with old and new values', async (kind, title, change) => {
+    await openAuditLog([{ detail: AUDIT_DETAILS[kind] }]);
+
+    expect(screen.getByText(title)).toBeVisible();
+    expect(screen.getByLabelText(change, { exact: false })).toBeVisible();
+  });
+
+  test('no failed entry is worded as if it had happened', async () => {
+    await openAuditLog(
+      Object.values(AUDIT_DETAILS).map(detail => ({ detail, failureCode: 'tool_busy' })),
+    );
+
+    expect(getTexts(/^Failed$/)).toHaveLength(12);
+    expect(
+      getTexts(/(written|cleared|set active|synced|recorded|restored|done)$|ed (to|after) /),
+    ).toEqual([]);
+  });
+
+  test('a downgrade is not called an upgrade', async () => {
+    await openAuditLog([{ detail: { ...AUDIT_DETAILS.upgrade, version: '2.3.0' } }]);
+
+    expect(screen.getByText('Firmware 2.3.0 installed')).toBeVisible();
+  });
+
+  test('an interrupted upgrade says how far it got', async () => {
+    const detail = { ...AUDIT_DETAILS.upgrade, sentPercent: 62 };
+    await openAuditLog([{ detail, failureCode: 'upgrade_interrupted' }]);
+
+    expect(screen.getByText(/unplugged at 62%/)).toBeVisible();
+  });
+
+  test('an upgrade that changed Psets says so', async () => {
+    await openAuditLog([{ detail: { ...AUDIT_DETAILS.upgrade, changedSlots: [1, 3] } }]);
+
+    expect(screen.getByText('The new firmware also changed the tool’s settings.')).toBeVisible();
+  });
+
+  test('an entry shows its time, tool and technician', async () => {
+    await openAuditLog([{ technicianName: 'Maria Keller' }]);
+
+    expect(screen.getByText('14:32 · 24F01873 · Maria Keller')).toBeVisible();
+  });
+
+  test('an unresolved entry says how to resolve it', async () => {
+    await openAuditLog([{ failureCode: 'not_confirmed' }]);
+
+    expect(screen.getByText(/Connect this tool again/)).toBeVisible();
+  });
+
+  test('an unconfirmed entry and its outcome refer to each other', async () => {
+    await openAuditLog([
+      { failureCode: 'not_confirmed', at: Date.parse('2027-01-08T16:40') },
+      { failureCode: 'not_applied', linkedEntryId: 'entry-1' },
+    ]);
+
+    expect(getTexts(/^(Outcome of|Checked on)/)).toEqual([
+      'Outcome of the unconfirmed attempt on 8 Jan 2027, 16:40.',
+      'Checked on 9 Jan 2027, 14:32: the tool didn’t hold this change.',
+    ]);
+  });
+});
+
+describe('list', () => {
+  const ENTRIES = [
+    createPsetWrite(1, '2026-12-20T10:00'),
+    createPsetWrite(2, '2027-01-05T10:00'),
+    createPsetWrite(3, '2027-01-08T23:59'),
+    createPsetWrite(4, '2027-01-09T00:01'),
+  ];
+
+  test('groups the entries by local day', async () => {
+    await openAuditLog([...ENTRIES.slice(2), createPsetWrite(5, '2027-01-09T08:00')]);
+
+    expect(getTexts(/written$|^Today$|^Yesterday$/)).toEqual([
+      'Today',
+      'Pset 5 written',
+      'Pset 4 written',
+      'Yesterday',
+      'Pset 3 written',
+    ]);
+  });
+
+  test('a tap expands an older entry', async () => {
+    await openAuditLog([{ detail: AUDIT_DETAILS.write_setup }, {}]);
+
+    await pressButton(/General Setup written/);
+
+    expect(screen.getByLabelText('Units: from N·m to ft·lb')).toBeVisible();
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    await openAuditLog(Array.from({ length: 60 }, () => ({})));
+
+    await runExternalEvent(() => fireEvent(screen.getByLabelText('Loading'), 'endReached'));
+
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+  });
+
+  test('counts the entries beyond the first page', async () => {
+    await openAuditLog(Array.from({ length: 60 }, () => ({})));
+
+    await runExternalEvent(() => undefined);
+    expect(screen.getByText('60 entries')).toBeVisible();
+  });
+
+  test('shows the first page without waiting for the count', async () => {
+    await openAuditLog([{}], { stallingPattern: /count\(\*\) AS entryCount/ });
+
+    expect(screen.getByText('Pset 3 written')).toBeVisible();
+  });
+
+  test('Retry loads the entries after a read error', async () => {
+    const phone = await openAuditLog([{}], { failingPattern: /audit_entries/ });
+    phone.database.faults.failingPattern = null;
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Pset 3 written')).toBeVisible();
+  });
+
+  test('filters by a preset period', async () => {
+    await openAuditLog(ENTRIES);
+
+    await pressButton('All dates');
+    await selectRadio('Today');
+
+    expect(getTexts(/written$/)).toEqual(['Pset 4 written']);
+  });
+
+  test('filters by a chosen day', async () => {
+    const phone = await openAuditLog(ENTRIES);
+    phone.pickedDay = Date.parse('2026-12-20T14:32');
+
+    await pressButton('All dates');
+    await selectRadio('Choose a day');
+
+    expect(getTexts(/written$/)).toEqual(['Pset 1 written']);
+  });
+
+  test('filters by a chosen range, including both of its ends', async () => {
+    const phone = await openAuditLog(ENTRIES);
+    await pressButton('All dates');
+    await selectRadio('Choose a date range');
+
+    phone.pickedDay = Date.parse('2027-01-05T14:32');
+    await pressButton(/First day/);
+    phone.pickedDay = Date.parse('2027-01-08T14:32');
+    await pressButton(/Last day/);
+    await pressButton('Show entries');
+
+    expect(getTexts(/written$/)).toEqual(['Pset 3 written', 'Pset 2 written']);
+  });
+
+  test('lists another tool’s entries only under All tools', async () => {
+    await openAuditLog([{ toolSerial: '24F01911' }]);
+    expect(screen.getByText('No entries yet')).toBeVisible();
+
+    await pressButton('24F01873');
+    await selectRadio('All tools');
+
+    expect(screen.getByText('14:32 · 24F01911')).toBeVisible();
+  });
+
+  test('filters by action', async () => {
+    await openAuditLog([{}, { detail: AUDIT_DETAILS.write_wifi }]);
+
+    await pressButton('All actions');
+    await selectRadio('Wi-Fi');
+
+    expect(getTexts(/written$/)).toEqual(['Wi-Fi settings written']);
+  });
+});
+
+describe('export', () => {
+  test('has one row for each changed field of the filtered entries', async () => {
+    const phone = await openAuditLog([{ detail: AUDIT_DETAILS.reset }, { technicianName: 'Ana' }]);
+    await pressButton('All actions');
+    await selectRadio('Psets');
+
+    expect(await exportLines(phone)).toEqual([
+      'Entry,Time,Serial number,Action,Description,Result,Reason,Linked entry,Technician,Section,Field,Old value,New or attempted value,Unit',
+      '2,2027-01-09T14:32:00+01:00,24F01873,Psets,Pset 3 written,OK,,,Ana,,Torque target,12.0,13.5,N·m',
+      '2,2027-01-09T14:32:00+01:00,24F01873,Psets,Pset 3 written,OK,,,Ana,,Torque max,13.0,15.0,N·m',
+    ]);
+  });
+
+  test('holds each entry once, across several chunks', async () => {
+    const entries = Array.from({ length: 450 }, () => ({ detail: AUDIT_DETAILS.unlock }));
+    const [, ...lines] = await exportLines(await openAuditLog(entries));
+
+    expect(lines.map(line => parseInt(line))).toEqual(entries.map((_, index) => 450 - index));
+  });
+
+  test('escapes a technician name that is a formula', async () => {
+    const phone = await openAuditLog([{ technicianName: '=1+1' }]);
+
+    expect((await exportLines(phone))[1]).toContain(`,"'=1+1",`);
+  });
+});
