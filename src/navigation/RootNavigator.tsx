@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useServiceNotices } from '@/hooks/useServiceNotices';
 import { ErrorCodeDetailScreen } from '@/screens/errorCodes/ErrorCodeDetailScreen';
+import { ImportPreviewScreen } from '@/screens/library/ImportPreviewScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 import { usePalette } from '@/theme/usePalette';
 
@@ -22,6 +23,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ErrorCodeDetail" component={ErrorCodeDetailScreen} />
+        <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
