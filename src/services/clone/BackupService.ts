@@ -1,0 +1,64 @@
+import { v4 as createUuid } from 'uuid';
+
+import {
+  deleteBackup,
+  findBackup,
+  listBackupNames,
+  listNamedBackups,
+  renameBackup,
+  saveBackup,
+} from '@/database/backupRepository';
+import {
+  type Backup,
+  type BackupContent,
+  createBackup,
+  getBackupContent,
+  MAX_BACKUP_NAME_LENGTH,
+  type NamedBackup,
+} from '@/domain/backup';
+import { createUniqueName } from '@/domain/library/uniqueName';
+import type { ServiceContext } from '@/services/ServiceContext';
+
+import { assertToolUnchanged } from './assertToolUnchanged';
+
+/** The named backups of the Library. */
+export class BackupService {
+  constructor(private readonly context: ServiceContext) {}
+
+  listBackups(): Promise<NamedBackup[]> {
+    return listNamedBackups(this.context.database);
+  }
+
+  /** Also finds a snapshot. */
+  findBackup(id: string): Promise<Backup | null> {
+    return findBackup(this.context.database, id);
+  }
+
+  /** Reads the tool again. Rejects if it changes meanwhile, since the reading could be mixed. */
+  async backUpTool(toolSerial: string, name: string): Promise<NamedBackup> {
+    const { connectionService } = this.context;
+    const tool = await connectionService.refreshTool(toolSerial);
+    await assertToolUnchanged(connectionService.getClient(toolSerial), tool);
+    return this.saveNewBackup(getBackupContent(tool, Date.now()), name);
+  }
+
+  /** Numbers `name` if another backup has it. */
+  async saveNewBackup(content: BackupContent, name: string): Promise<NamedBackup> {
+    const usedNames = new Set(await listBackupNames(this.context.database));
+    const uniqueName = createUniqueName(name, usedNames, MAX_BACKUP_NAME_LENGTH);
+    const backup = createBackup(createUuid(), uniqueName, content);
+    await saveBackup(this.context.database, backup);
+    this.context.events.emit('recordsChanged', 'backups');
+    return backup;
+  }
+
+  async renameBackup(id: string, name: string): Promise<void> {
+    await renameBackup(this.context.database, id, name);
+    this.context.events.emit('recordsChanged', 'backups');
+  }
+
+  async deleteBackup(id: string): Promise<void> {
+    await deleteBackup(this.context.database, id);
+    this.context.events.emit('recordsChanged', 'backups');
+  }
+}
