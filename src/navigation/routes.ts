@@ -26,7 +26,8 @@ export type ToolStackParamList = {
   GeneralSetup: undefined;
   Wifi: undefined;
   Clone: undefined;
-  Restore: { backupId: string };
+  ReplaceTool: undefined;
+  Restore: { backupId: string; isReplacement?: boolean };
   Calibration: undefined;
   FactoryReset: undefined;
 
@@ -34,6 +35,7 @@ export type ToolStackParamList = {
   Firmware: undefined;
 
   // These show stored records, and open with nothing plugged in.
+  RecentTools: undefined;
   RecentTool: ToolParams;
   ResultHistory: ToolParams;
   ResultDetail: ToolParams & ResultKey;
@@ -41,6 +43,7 @@ export type ToolStackParamList = {
   Logs: ToolParams;
   CalibrationHistory: ToolParams;
   Snapshots: ToolParams;
+  BackupDetail: { backupId: string };
   AuditLog: ToolParams;
 };
 

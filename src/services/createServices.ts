@@ -4,6 +4,10 @@ import { openDatabase } from '@/database/openDatabase';
 import type { Platform } from '@/platform/platform';
 
 import { AuditLogService } from './AuditLogService';
+import { BackupService } from './clone/BackupService';
+import { FactoryResetService } from './clone/FactoryResetService';
+import { RestoreService } from './clone/RestoreService';
+import { SnapshotService } from './clone/SnapshotService';
 import { AccountService } from './cloud/AccountService';
 import { CatalogueService } from './cloud/CatalogueService';
 import { SyncService } from './cloud/SyncService';
@@ -30,6 +34,10 @@ export interface Services extends ServiceContext {
   accountService: AccountService;
   catalogueService: CatalogueService;
   syncService: SyncService;
+  backupService: BackupService;
+  snapshotService: SnapshotService;
+  restoreService: RestoreService;
+  factoryResetService: FactoryResetService;
   firmwareFileService: FirmwareFileService;
   firmwareDownloadService: FirmwareDownloadService;
   upgradeService: UpgradeService;
@@ -48,11 +56,16 @@ export async function createServices(platform: Platform): Promise<Services> {
   const context = await createServiceContext(platform);
   const accountService = await AccountService.load(context);
   const firmwareFileService = new FirmwareFileService(context);
+  const backupService = new BackupService(context);
   const services: Services = {
     ...context,
     accountService,
     catalogueService: await CatalogueService.load(context),
     syncService: new SyncService(context, accountService),
+    backupService,
+    snapshotService: new SnapshotService(context),
+    restoreService: new RestoreService(context),
+    factoryResetService: new FactoryResetService(context, backupService),
     firmwareFileService,
     firmwareDownloadService: new FirmwareDownloadService(
       context,
