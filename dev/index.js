@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 
 import { App } from '@/App';
 import { createNativePlatform } from '@/platform/native/createNativePlatform';
+import { LastMailSection } from '@dev/cloud/LastMailSection';
 import { DevPanel } from '@dev/panel/DevPanel';
 import { DevShell } from '@dev/panel/DevShell';
 import { createScenario } from '@dev/simulator/scenarios';
@@ -12,10 +13,15 @@ import { name as appName } from '../app.json';
 
 const scenario = createScenario('default', { link: BENCHMARK_LINK });
 const platform = { ...createNativePlatform('http://localhost:5170'), usbSerial: scenario.usb };
+const panel = (
+  <DevPanel scenario={scenario}>
+    <LastMailSection mailSinkUrl="http://localhost:5172" />
+  </DevPanel>
+);
 
 function Root() {
   return (
-    <DevShell panel={<DevPanel scenario={scenario} />}>
+    <DevShell panel={panel}>
       <App platform={platform} />
     </DevShell>
   );

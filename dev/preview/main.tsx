@@ -3,6 +3,7 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';
+import { LastMailSection } from '@dev/cloud/LastMailSection';
 import { DevPanel } from '@dev/panel/DevPanel';
 import { DevShell } from '@dev/panel/DevShell';
 import { createScenario, type Scenario } from '@dev/simulator/scenarios';
@@ -30,11 +31,12 @@ const platform = await createPreviewPlatform(storage, usbSerial);
 await Promise.all([...document.fonts].map(font => font.load()));
 globalThis.preview = { scenario, platform, storage };
 
+const panel = (
+  <DevPanel scenario={scenario}>
+    <LastMailSection mailSinkUrl="/mail" />
+  </DevPanel>
+);
 const app = <App platform={platform} />;
 createRoot(document.getElementById('root') as HTMLElement).render(
-  parameters.get('panel') === 'hidden' ? (
-    app
-  ) : (
-    <DevShell panel={<DevPanel scenario={scenario} />}>{app}</DevShell>
-  ),
+  parameters.get('panel') === 'hidden' ? app : <DevShell panel={panel}>{app}</DevShell>,
 );
