@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { defineConfig, type ProxyOptions } from 'vite';
+import { createLogger, defineConfig, type Logger, type ProxyOptions } from 'vite';
 
 const projectDirectory = path.resolve(import.meta.dirname, '../..');
 
@@ -11,13 +11,29 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 /** Forwards requests and WebSockets to a local `port`, without their first path segment. */
 function createProxy(port: string): ProxyOptions {
-  return { target: `http://127.0.0.1:${port}`, ws: true, rewrite: url => url.replace(/^\/\w+/, '') };
+  return {
+    target: `http://127.0.0.1:${port}`,
+    ws: true,
+    rewrite: url => url.replace(/^\/\w+/, ''),
+  };
 }
 
-export default defineConfig(({ mode }) => ({
+/** The server's runner says once why it is down. A stack trace per request would hide that line. */
+function createProxyLogger(): Logger {
+  const logger = createLogger('info', { allowClearScreen: false });
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/proxy (socket )?error/.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
+
+export default defineConfig(({ command, mode }) => ({
   root: import.meta.dirname,
   cacheDir: path.join(projectDirectory, '.output/vite'),
-  clearScreen: false,
+  customLogger: command === 'serve' ? createProxyLogger() : undefined,
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {
