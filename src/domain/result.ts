@@ -59,6 +59,8 @@ export const resultSchema = z.object({
 
 export type Result = z.infer<typeof resultSchema>;
 export type ResultStatus = Result['status'];
+/** `nok` is every status but `ok`. */
+export type Outcome = 'ok' | 'nok';
 export type ResultLimits = z.infer<typeof limitsSchema>;
 export type FailedLimit = z.infer<typeof failedLimitSchema>;
 export type StepResult = z.infer<typeof stepResultSchema>;
@@ -74,8 +76,7 @@ export interface ResultFilter {
   endAt?: number;
   psetSlot?: number;
   psetRevision?: string;
-  /** `nok` is every status but `ok`. */
-  outcome?: 'ok' | 'nok';
+  outcome?: Outcome;
 }
 
 export interface CurveSample {
@@ -83,6 +84,19 @@ export interface CurveSample {
   /** 0 where the result's angle starts to count, negative before. */
   angle: number;
   torque: number;
+}
+
+export function getOutcome(status: ResultStatus): Outcome {
+  return status === 'ok' ? 'ok' : 'nok';
+}
+
+export function countNokResults(results: Result[]): number {
+  return results.filter(result => result.status !== 'ok').length;
+}
+
+/** For a step that ran. The tool stops at the first failed step, so every other one is OK. */
+export function getStepStatus(result: Result, stepIndex: number): ResultStatus {
+  return stepIndex === result.failedStepIndex ? result.status : 'ok';
 }
 
 export function hasReachedFinalStep(result: Result): boolean {

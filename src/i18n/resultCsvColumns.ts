@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { getOutcome } from '@/domain/result';
 import { convertFromNm, TORQUE_UNIT_SYMBOLS, type TorqueUnit } from '@/domain/units';
 import type { ResultCsvColumn } from '@/services/results/ResultService';
 
@@ -24,7 +25,7 @@ export function createResultCsvColumns(
     { header: headers.psetSlot, getCell: result => result.psetSlot },
     { header: headers.psetName, getCell: result => result.psetName },
     { header: headers.psetRevision, getCell: result => result.psetRevision },
-    { header: headers.outcome, getCell: ({ status }) => outcomes[status === 'ok' ? 'ok' : 'nok'] },
+    { header: headers.outcome, getCell: ({ status }) => outcomes[getOutcome(status)] },
     {
       header: headers.reason,
       getCell: ({ status }) => (status === 'ok' ? null : statuses[status]),

@@ -10,12 +10,15 @@ const TORQUE_HEADROOM = 1.08;
 
 /** What a chart draws. Each curve is cropped to `xDomain` and downsampled. */
 export interface CurveView {
+  axis: CurveAxis;
   xDomain: [number, number];
   torqueDomain: [number, number];
   samples: CurveSample[];
   referenceCurves: CurveSample[][];
   /** The x value from which the result's angle is counted and its limits apply. */
   originX: number;
+  /** The x values of the limit window, within `xDomain`. */
+  windowRange: [number, number];
   /** The x value at which the curve has the result's torque. */
   judgedTorqueX: number;
 }
@@ -50,13 +53,19 @@ export function createCurveView(
     judgedSamples,
     ({ torque }) => -Math.abs(torque - result.torque),
   );
+  const originX = axis === 'angle' ? 0 : (judgedSamples[0]?.timeMs ?? 0);
+  const maxX = endX + X_PADDING_SHARE * (endX - startX);
+  const [minLimit, maxLimit] =
+    axis === 'angle' ? [result.limits.angleMin, result.limits.angleMax] : [];
 
   return {
-    xDomain: [startX, endX + X_PADDING_SHARE * (endX - startX)],
+    axis,
+    xDomain: [startX, maxX],
     torqueDomain: [Math.min(0, ...torques), TORQUE_HEADROOM * maxTorque],
     samples: drawnCurves[0] ?? [],
     referenceCurves: drawnCurves.slice(1),
-    originX: axis === 'angle' ? 0 : (judgedSamples[0]?.timeMs ?? 0),
+    originX,
+    windowRange: [Math.max(minLimit ?? originX, startX), Math.min(maxLimit ?? maxX, maxX)],
     judgedTorqueX: judgedSample[axis],
   };
 }

@@ -32,7 +32,7 @@ export interface ResultCsvColumn {
 
 interface ResultEvents {
   /** The tool has just finished a rundown. Not emitted for a fetched, repeated or late result. */
-  rundownFinished(toolSerial: string, result: Result): void;
+  rundownFinished(result: Result): void;
 }
 
 /** Stores each rundown of the connected tool once, and reads and exports stored results. */
@@ -114,7 +114,7 @@ export class ResultService {
       void recorder.recordLiveResult(result);
       if (compareNewestFirst(result, latestKey) < 0) {
         latestKey = result;
-        this.events.emit('rundownFinished', client.info.serial, result);
+        this.events.emit('rundownFinished', result);
       }
     });
     void recorder.loadLatestResults();

@@ -1,0 +1,157 @@
+import { expect } from '@playwright/test';
+
+import type { JointFault } from '@dev/simulator/rundown/jointFaults';
+
+import type { PreviewApp } from '../support/PreviewApp';
+import { captureScreen, captureState } from '../support/screenshots';
+
+async function openLiveResults(app: PreviewApp) {
+  await app.openConnectedApp();
+  await app.pressButton(/^Live Results/);
+  await app.waitForText('Last 200 results');
+  await expect(app.getText('Fetching earlier results')).toBeHidden();
+}
+
+/** Tool 0 has an active Pset, and tool 1 has no Psets. Neither has run. */
+async function openUnusedTool(app: PreviewApp, toolIndex: 0 | 1, injectFault = () => {}) {
+  await app.openApp({ scenario: 'fresh-install' });
+  await app.page.evaluate(injectFault);
+  await app.page.evaluate(
+    index => void preview.scenario.usb.attachTool(preview.scenario.tools[index]),
+    toolIndex,
+  );
+  await app.connectTool();
+  await app.pressButton(/^Live Results/);
+}
+
+async function runRundown(app: PreviewApp, jointFault?: JointFault) {
+  await app.page.evaluate(fault => void preview.scenario.tools[0].runRundown(fault), jointFault);
+}
+
+async function openNewNok(app: PreviewApp, jointFault: JointFault, verdict: RegExp) {
+  await runRundown(app, jointFault);
+  await app.waitForText(verdict);
+  await app.getControl('button', verdict).first().click();
+  await app.waitForText('Tightening curve');
+}
+
+captureScreen('live-results', async app => {
+  await openLiveResults(app);
+  await runRundown(app, 'trigger_released');
+  await runRundown(app);
+  await runRundown(app);
+});
+
+captureScreen('live-results-nok', async app => {
+  await openLiveResults(app);
+  await runRundown(app, 'seized_thread');
+});
+
+captureState('live-results-paused', async app => {
+  await openLiveResults(app);
+  await app.pressButton('Pause');
+  await runRundown(app);
+  await runRundown(app);
+});
+
+captureState('live-results-locked', async app => {
+  await openLiveResults(app);
+  await app.page.evaluate(() => {
+    const [tool] = preview.scenario.tools;
+    tool.configureElsewhere({ setup: { ...tool.getConfiguration().setup, lockOnNok: true } });
+  });
+  await runRundown(app, 'oily_thread');
+  await app.waitForText(/^Unlock/);
+});
+
+captureState('live-results-fetching-after-loss', async app => {
+  await openUnusedTool(app, 0);
+  await app.page.evaluate(() => {
+    const { usb, tools } = preview.scenario;
+    usb.faults.suppressReplies();
+    tools[0].memory.resultCapacity = 60;
+    Array.from({ length: 95 }, () => tools[0].runRundown());
+    usb.faults.clear();
+    // Stalls the fetch partway, by withholding the replies for the older results.
+    const handleRequest = tools[0].handleRequest.bind(tools[0]);
+    tools[0].handleRequest = request =>
+      Number(request.body.firstCycleNumber) < 60 ? null : handleRequest(request);
+  });
+  await app.waitForText('35 results are missing');
+  await app.waitForText('Fetching earlier results');
+});
+
+captureState('live-results-disk-full', async app => {
+  await openUnusedTool(app, 0);
+  await app.page.evaluate(() => (preview.platform.database.faults.isDiskFull = true));
+  await runRundown(app);
+  await app.waitForText('Some results aren’t saved yet');
+});
+
+captureState('live-results-empty', app => openUnusedTool(app, 0));
+
+captureState('live-results-no-active-pset', app => openUnusedTool(app, 1));
+
+captureState('live-results-error', app =>
+  openUnusedTool(app, 0, () => {
+    preview.platform.database.faults.failingPattern = /detail FROM results/;
+  }),
+);
+
+captureScreen('result-history', async app => {
+  await openLiveResults(app);
+  await app.pressButton('All results');
+  await app.selectRadio('NOK');
+  await app.waitForText(/^Today$/);
+});
+
+captureState('result-history-empty', async app => {
+  await openUnusedTool(app, 0);
+  await runRundown(app);
+  await app.pressButton('All results');
+  await app.selectRadio('NOK');
+  await app.waitForText('No NOK results');
+});
+
+captureState('result-history-loading', async app => {
+  await openUnusedTool(app, 0);
+  await runRundown(app);
+  await app.page.evaluate(() => {
+    preview.platform.database.faults.stallingPattern = /detail FROM results/;
+  });
+  await app.pressButton('All results');
+});
+
+captureScreen('result-detail', async app => {
+  await openLiveResults(app);
+  await openNewNok(app, 'seized_thread', /^NOK · Torque high/);
+});
+
+captureState('result-detail-compared', async app => {
+  await openLiveResults(app);
+  await openNewNok(app, 'stripped_thread', /^NOK · Angle high/);
+  await app.getControl('switch', /^Compare/).click();
+  await app.waitForText('10 OK curves');
+});
+
+captureState('result-detail-tool-error-by-time', async app => {
+  await openUnusedTool(app, 0);
+  await openNewNok(app, 'motor_hot', /^NOK · Tool error/);
+  await app.selectRadio('By time');
+});
+
+captureState('result-detail-steps', async app => {
+  await openUnusedTool(app, 0, () =>
+    preview.scenario.tools[0].configureElsewhere({ activeSlot: 5 }),
+  );
+  await openNewNok(app, 'rehit', /^NOK · /);
+  await app.page.getByText('Not reached').last().scrollIntoViewIfNeeded();
+});
+
+captureState('result-detail-curve-overwritten', async app => {
+  await openUnusedTool(app, 0);
+  await runRundown(app);
+  await app.page.evaluate(() => preview.scenario.tools[0].restartCounter());
+  await app.pressButton(/^OK, /);
+  await app.waitForText('No longer on the tool');
+});

@@ -1,0 +1,77 @@
+import { scaleLinear } from 'd3-scale';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { XAxis, YAxis } from '@/components/charts/ChartAxes';
+import { ChartFrame } from '@/components/charts/ChartFrame';
+import type { CurveSample, Result } from '@/domain/result';
+import { createCurveView, type CurveAxis } from '@/domain/results/curve';
+import { NM_PER_UNIT } from '@/domain/units';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useResultTexts } from '@/hooks/useResultTexts';
+
+import { CurveLines, LimitWindow, ResultMarker, ThresholdMarker } from './CurveLayers';
+
+const CHART_HEIGHT = 200;
+const TICK_COUNT = 4;
+
+interface CurveChartProps {
+  result: Result;
+  samples: CurveSample[];
+  referenceCurves?: CurveSample[][];
+  axis: CurveAxis;
+}
+
+export const CurveChart = memo(function CurveChart({
+  result,
+  samples,
+  referenceCurves = [],
+  axis,
+}: CurveChartProps): ReactElement {
+  const { t } = useTranslation('results');
+  const { formatAngle, formatNumber, torqueUnit } = useFormatters();
+  const { formatMeasurement } = useResultTexts();
+  const view = createCurveView(result, samples, referenceCurves, axis);
+  // The ticks are round numbers in the user's unit, although the plot is in N·m.
+  const nmPerUnit = NM_PER_UNIT[torqueUnit];
+  const unitScale = scaleLinear().domain(view.torqueDomain.map(torque => torque / nmPerUnit));
+
+  function formatSeconds(timeMs: number): string {
+    return t('curve.seconds', { value: formatNumber(timeMs / 1000, 0, 3) });
+  }
+
+  const summary = t('curve.summary', {
+    torque: formatMeasurement('torque', Math.max(...samples.map(sample => sample.torque))),
+    angle: formatAngle(result.angle),
+    duration: formatSeconds(samples.at(-1)?.timeMs ?? 0),
+  });
+
+  return (
+    <ChartFrame
+      summary={summary}
+      height={CHART_HEIGHT}
+      xDomain={view.xDomain}
+      yDomain={view.torqueDomain}
+      margins={{ left: 28 }}
+    >
+      {plot => (
+        <>
+          <YAxis
+            plot={plot}
+            ticks={unitScale.ticks(TICK_COUNT).map(tick => tick * nmPerUnit)}
+            formatTick={torque => formatNumber(torque / nmPerUnit, 0, 2)}
+          />
+          <XAxis
+            plot={plot}
+            ticks={plot.scaleX.ticks(TICK_COUNT)}
+            formatTick={axis === 'angle' ? formatAngle : formatSeconds}
+          />
+          <LimitWindow plot={plot} view={view} result={result} />
+          <CurveLines plot={plot} view={view} />
+          <ThresholdMarker plot={plot} view={view} result={result} />
+          <ResultMarker plot={plot} view={view} result={result} />
+        </>
+      )}
+    </ChartFrame>
+  );
+});
