@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 
+import { useNokVibration } from '@/hooks/useNokVibration';
 import { useServiceNotices } from '@/hooks/useServiceNotices';
 import { ErrorCodeDetailScreen } from '@/screens/errorCodes/ErrorCodeDetailScreen';
 import { ImportPreviewScreen } from '@/screens/library/ImportPreviewScreen';
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactElement {
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   useServiceNotices();
+  useNokVibration();
 
   return (
     <NavigationContainer theme={theme}>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
 import { ConnectScreen } from '@/screens/connect/ConnectScreen';
 import { FirmwareScreen } from '@/screens/firmware/FirmwareScreen';
@@ -8,11 +9,13 @@ import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
 import { PsetEditorScreen } from '@/screens/psetEditor/PsetEditorScreen';
 import { LoadFromLibraryScreen } from '@/screens/psetList/LoadFromLibraryScreen';
 import { PsetListScreen } from '@/screens/psetList/PsetListScreen';
+import { LiveResultsScreen } from '@/screens/results/LiveResultsScreen';
+import { ResultDetailScreen } from '@/screens/results/ResultDetailScreen';
+import { ResultHistoryScreen } from '@/screens/results/ResultHistoryScreen';
 import { GeneralSetupScreen } from '@/screens/setup/GeneralSetupScreen';
 import { WifiScreen } from '@/screens/setup/WifiScreen';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 
-import { ListRoute } from './ListRoute';
 import type { ToolStackParamList } from './routes';
 import { createStackProps } from './stackProps';
 
@@ -34,6 +37,7 @@ export function ToolStack(): ReactElement {
       {isConnected && (
         <Stack.Group>
           {/* These need the connected tool. */}
+          <Stack.Screen name="LiveResults" component={LiveResultsScreen} />
           <Stack.Screen name="PsetEditor" component={PsetEditorScreen} />
           <Stack.Screen name="PsetList" component={PsetListScreen} />
           <Stack.Screen name="LoadFromLibrary" component={LoadFromLibraryScreen} />
@@ -44,6 +48,8 @@ export function ToolStack(): ReactElement {
       )}
       <Stack.Group navigationKey={isConnected ? 'connected' : 'disconnected'}>
         {/* These show stored records. */}
+        <Stack.Screen name="ResultHistory" component={ResultHistoryScreen} />
+        <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         <></>
       </Stack.Group>
@@ -52,9 +58,6 @@ export function ToolStack(): ReactElement {
 }
 
 function ToolHomeRoute(): ReactElement {
-  return (
-    <ListRoute icon="screwdriver">
-      <ToolHomeScreen />
-    </ListRoute>
-  );
+  // In a wide window, Tool Home is the left pane.
+  return useIsWideLayout() ? <LiveResultsScreen /> : <ToolHomeScreen />;
 }

@@ -14,6 +14,7 @@ import { GAP } from '@/theme/metrics';
 import { ActivePsetCard } from './components/ActivePsetCard';
 import { FirmwareBanner } from './components/FirmwareBanner';
 import { HomeTiles } from './components/HomeTiles';
+import { LiveResultsCard } from './components/LiveResultsCard';
 import { PsetsCard } from './components/PsetsCard';
 import { ToolHero } from './components/ToolHero';
 
@@ -40,6 +41,7 @@ export function ToolHomeScreen(): ReactElement {
         <ActivePsetCard />
         <View style={styles.cards}>
           {/* Two to a line. */}
+          <LiveResultsCard />
           <PsetsCard />
         </View>
         <HomeTiles />
