@@ -43,8 +43,11 @@ export function diffConfigurations(
   };
 }
 
-export function diffSetup(previous: GeneralSetup, next: GeneralSetup): (keyof GeneralSetup)[] {
-  return SETUP_FIELDS.filter(field => previous[field] !== next[field]);
+export function diffSetup(
+  previous: GeneralSetup | null,
+  next: GeneralSetup,
+): (keyof GeneralSetup)[] {
+  return SETUP_FIELDS.filter(field => previous?.[field] !== next[field]);
 }
 
 export function diffWifi(

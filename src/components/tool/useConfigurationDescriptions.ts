@@ -19,7 +19,7 @@ import type { ChangeGroup } from './ChangeGroups';
 type Translate = TFunction<['setup', 'common', 'psets']>;
 
 interface ConfigurationDescriptions {
-  describeSetupChanges(previous: GeneralSetup, next: GeneralSetup): Change[];
+  describeSetupChanges(previous: GeneralSetup | null, next: GeneralSetup): Change[];
   describeWifiChanges(previous: WifiSettings | null, next: WifiSettings | null): Change[];
   /** Omits the groups in which nothing differs. */
   describeConfigurationChanges(previous: ToolConfiguration, next: ToolConfiguration): ChangeGroup[];
@@ -30,10 +30,10 @@ export function useConfigurationDescriptions(): ConfigurationDescriptions {
   const { t } = useTranslation(['setup', 'common', 'psets']);
   const describePsetChanges = useDescribePsetChanges();
 
-  function describeSetupChanges(previous: GeneralSetup, next: GeneralSetup): Change[] {
+  function describeSetupChanges(previous: GeneralSetup | null, next: GeneralSetup): Change[] {
     return diffSetup(previous, next).map(field => ({
       label: t(`fields.${field}`),
-      previous: formatSetupValue(t, previous, field),
+      previous: previous && formatSetupValue(t, previous, field),
       next: formatSetupValue(t, next, field),
     }));
   }
