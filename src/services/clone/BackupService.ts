@@ -45,7 +45,9 @@ export class BackupService {
   /** Numbers `name` if another backup has it. */
   async saveNewBackup(content: BackupContent, name: string): Promise<NamedBackup> {
     const usedNames = new Set(await listBackupNames(this.context.database));
-    const uniqueName = createUniqueName(name, usedNames, MAX_BACKUP_NAME_LENGTH);
+    const uniqueName = createUniqueName(name, MAX_BACKUP_NAME_LENGTH, other =>
+      usedNames.has(other),
+    );
     const backup = createBackup(createUuid(), uniqueName, content);
     await saveBackup(this.context.database, backup);
     this.context.events.emit('recordsChanged', 'backups');
