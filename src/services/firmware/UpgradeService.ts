@@ -87,9 +87,9 @@ export class UpgradeService {
   /** Checks `file` against the tool, and audits a failed check. */
   async selectFile(info: ToolInfo, file: FirmwareFile): Promise<CheckedUpgrade> {
     const upgrade = await this.checkFile(info, file).catch(async (error: unknown) => {
-      await this.recordRefusal(info, file, getErrorCode(error));
-      throw error;
-    });
+ await this.recordRefusal(info, file, getErrorCode(error));
+ throw error;
+});
     const failureCode = findBlockingFailure(upgrade.check);
     if (failureCode) {
       await this.recordRefusal(info, file, failureCode);
@@ -100,9 +100,13 @@ export class UpgradeService {
   /** Starts or resumes. Rejects if a check fails; any later outcome is in `store`. */
   async startUpgrade(info: ToolInfo, file: FirmwareFile): Promise<void> {
     const upgrade = await this.selectFile(info, file);
-    const failureCode = this.isRunning ? 'upgrade_in_progress' : findBlockingFailure(upgrade.check);
+    const failureCode = findBlockingFailure(upgrade.check);
     if (failureCode) {
       throw new AppError(failureCode, `Cannot send version ${file.version} to ${info.serial}`);
+    }
+    if (this.isRunning) {
+      await this.recordRefusal(info, file, 'upgrade_in_progress');
+      throw new AppError('upgrade_in_progress', `An upgrade of ${info.serial} is running`);
     }
     await this.runAttempt(upgrade);
   }

@@ -1,0 +1,222 @@
+import { screen } from '@testing-library/react-native';
+
+import type { PackageOptions } from '@dev/firmware/buildPackage';
+import { SimulatedTool } from '@dev/simulator/SimulatedTool';
+import { SimulatedUsb } from '@dev/simulator/SimulatedUsb';
+import { FakePhone } from '@test/fakes/FakePhone';
+import { advanceTime, pressButton, renderApp, renderConnectedApp, restartApp, runExternalEvent } from '@test/support/app';
+import { buildSmallPackage, listPackages } from '@test/support/firmware';
+import { startServices } from '@test/support/services';
+
+const REBOOT_DURATION_MS = 1250;
+
+/** Stops on Tool Home, with version 2.5.0 listed. */
+async function renderWithListing({ tool = new SimulatedTool(), usb = new SimulatedUsb() } = {}) {
+  const phone = await FakePhone.create(usb);
+  await listPackages(phone, await startServices(phone), buildSmallPackage());
+  usb.attachTool(tool);
+  await renderApp(phone);
+  await pressButton('Connect');
+  await advanceTime(2000);
+  return { phone, tool };
+}
+
+async function chooseFile(phone: FakePhone, options?: PackageOptions) {
+  phone.setPickedFile('firmware.zip', buildSmallPackage(options).bytes);
+  await pressButton('Choose a file');
+}
+
+async function renderCheckStep(options?: PackageOptions, tool?: SimulatedTool) {
+  const app = await renderWithListing({ tool });
+  await pressButton('Firmware');
+  await chooseFile(app.phone, options);
+  return app;
+}
+
+async function installFirmware() {
+  await pressButton('Install 2.5.0');
+  await advanceTime(2 * REBOOT_DURATION_MS);
+}
+
+describe('an upgrade', () => {
+  test('goes from the notice on Tool Home through the download to the new version', async () => {
+    await renderWithListing();
+
+    await pressButton(/Firmware 2.5.0 is available/);
+    await pressButton(/Version 2.5.0/);
+    await installFirmware();
+
+    expect(screen.getByRole('heading', { name: 'Firmware 2.5.0 installed' })).toBeVisible();
+  });
+
+  test('ends on a Tool Home that offers no upgrade', async () => {
+    await renderCheckStep();
+    await installFirmware();
+
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'Disconnect' })).toBeVisible();
+    expect(screen.queryByText(/2.5.0 (is available|installed)/)).toBeNull();
+  });
+
+  test('shows its progress and the time remaining', async () => {
+    const { phone } = await renderWithListing({ usb: new SimulatedUsb({ bytesPerSecond: 4000 }) });
+    await pressButton('Firmware');
+    await chooseFile(phone);
+    await advanceTime(500);
+
+    await pressButton('Install 2.5.0');
+    await advanceTime(4500);
+
+    expect(screen.getByRole('progressbar', { name: 'Firmware sent' })).toHaveAccessibilityValue({ now: 40 });
+    expect(screen.getByText('About 4 seconds left')).toBeVisible();
+  });
+
+  test('explains the permission prompt after a reboot', async () => {
+    const { phone } = await renderCheckStep();
+    phone.usb.faults.delayPermission(60_000);
+
+    await installFirmware();
+
+    expect(screen.getByText('Allow USB access')).toBeVisible();
+  });
+
+  test('asks before the user leaves, and carries on', async () => {
+    await renderCheckStep();
+    await pressButton('Install 2.5.0');
+
+    await pressButton('Back');
+    await pressButton('Leave');
+    await pressButton('Show progress');
+    await advanceTime(2 * REBOOT_DURATION_MS);
+
+    expect(screen.getByRole('heading', { name: 'Firmware 2.5.0 installed' })).toBeVisible();
+  });
+
+  test('names the Pset and the factor that it changed', async () => {
+    const { tool } = await renderCheckStep();
+    tool.faults.alterPsetOnUpgrade(1);
+    tool.faults.alterCalibrationOnUpgrade(1.05);
+
+    await installFirmware();
+
+    expect(screen.getByText('Pset 1 changed')).toBeVisible();
+    expect(screen.getByText(/From 1.000 to 1.050/)).toBeVisible();
+  });
+
+  test('that the tool reverted can be tried again', async () => {
+    const { tool } = await renderCheckStep();
+    tool.faults.revertFirmware();
+    await installFirmware();
+    expect(screen.getByText('The firmware wasn’t installed')).toBeVisible();
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('button', { name: 'Install 2.5.0' })).toBeVisible();
+  });
+
+  test('to an older version sends nothing unless it is confirmed', async () => {
+    const { tool } = await renderCheckStep({ version: '2.3.0' });
+
+    await pressButton('Install 2.3.0');
+    expect(screen.getByText(/2.3.0 is older than the tool’s 2.4.1/)).toBeVisible();
+    await pressButton('Cancel');
+
+    expect(tool.receivedWrites).toEqual([]);
+  });
+});
+
+test.each([
+  ['a wrong model', { model: 'CA-60R' }, 82, 'Firmware for another model'],
+  ['a corrupt file', { imageSha256: '0'.repeat(64) }, 82, 'The firmware file is damaged'],
+  ['a listing mismatch', { imageLength: 100 }, 82, 'The file differs from the published firmware'],
+  ['a battery of 49%', {}, 49, 'Battery below 50%'],
+])('%s has its own message, and no Install', async (_description, options, batteryPercent, message) => {
+  await renderCheckStep(options, new SimulatedTool({ batteryPercent }));
+
+  expect(screen.getByText(message)).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Install/ })).toBeNull();
+});
+
+describe('after an unplug during the transfer', () => {
+  async function renderInterruptedUpgrade() {
+    const app = await renderCheckStep({}, new SimulatedTool({ windowSize: 1 }));
+    app.tool.faults.detachAtOffset(13 * 1024);
+    await installFirmware();
+    return app;
+  }
+
+  test('Connect says that an upgrade is unfinished', async () => {
+    await renderInterruptedUpgrade();
+
+    expect(screen.getByText('Plug in tool')).toBeVisible();
+    expect(screen.getByText(/Tool 24F01873 has 60% of version 2.5.0/)).toBeVisible();
+  });
+
+  test('Resume on Connect finishes the upgrade, also after an app restart', async () => {
+    const { phone, tool } = await renderInterruptedUpgrade();
+    await restartApp(phone);
+    await runExternalEvent(() => phone.usb.attachTool(tool));
+
+    await pressButton(/Resume/);
+    await advanceTime(REBOOT_DURATION_MS);
+
+    expect(screen.getByRole('heading', { name: 'Firmware 2.5.0 installed' })).toBeVisible();
+  });
+
+  test('connecting opens the recovery', async () => {
+    const { phone, tool } = await renderInterruptedUpgrade();
+    await runExternalEvent(() => phone.usb.attachTool(tool));
+
+    await pressButton('Connect');
+
+    expect(screen.getByText('Transfer interrupted')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
+  });
+
+  test('the notice for a tool that will not return can be dismissed', async () => {
+    await renderInterruptedUpgrade();
+
+    await pressButton(/Dismiss/);
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText('A firmware upgrade is unfinished')).toBeNull();
+  });
+});
+
+describe('a tool that another phone left in its bootloader', () => {
+  function renderRecovery() {
+    const tool = new SimulatedTool();
+    tool.memory.mode = 'bootloader';
+    return renderConnectedApp(tool);
+  }
+
+  test('is recovered with a file, without a claim that its Psets are unchanged', async () => {
+    const { phone } = await renderRecovery();
+
+    await chooseFile(phone);
+    await pressButton('Install 2.5.0');
+    await pressButton('Install');
+    await advanceTime(REBOOT_DURATION_MS);
+
+    expect(screen.getByText(/has restarted. Check its Psets and calibration/)).toBeVisible();
+  });
+
+  test('can return to the recovery after Back', async () => {
+    await renderRecovery();
+
+    await pressButton('Back');
+    await pressButton('Finish upgrade');
+
+    expect(screen.getByText('This tool is waiting for firmware')).toBeVisible();
+  });
+
+  test('can be disconnected after Back', async () => {
+    await renderRecovery();
+
+    await pressButton('Back');
+    await pressButton('Disconnect');
+
+    expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
+  });
+});
