@@ -2,18 +2,20 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { TOOL_MODELS } from '@/domain/toolModel';
+
 import { buildPackage } from './buildPackage';
-import { LISTED_PACKAGES, SAMPLE_PACKAGES } from './samplePackages';
+import { SAMPLE_PACKAGES } from './samplePackages';
 
 const outputDirectory = path.resolve(__dirname, '../../.output/firmware');
 const listedDirectory = path.join(outputDirectory, 'listed');
 mkdirSync(listedDirectory, { recursive: true });
 
-for (const options of LISTED_PACKAGES) {
-  const { fileName, bytes } = buildPackage(options);
+for (const { model } of TOOL_MODELS) {
+  const { fileName, bytes } = buildPackage({ model });
   writeFileSync(path.join(listedDirectory, fileName), bytes);
 }
-for (const [name, options] of Object.entries(SAMPLE_PACKAGES)) {
-  writeFileSync(path.join(outputDirectory, `${name}.zip`), buildPackage(options).bytes);
+for (const { fileName, options } of SAMPLE_PACKAGES) {
+  writeFileSync(path.join(outputDirectory, fileName), buildPackage(options).bytes);
 }
 console.log(`Wrote the sample firmware packages to ${outputDirectory}`);

@@ -33,7 +33,9 @@ test('report 9: finds the tool beside an unrelated device that appears during th
 
 test('report 9: a different tool with the expected version does not confirm the upgrade', async () => {
   const { phone, runUpgrade, getUpgradeState } = await prepareUpgrade();
-  phone.usb.faults.attachDifferentTool(new SimulatedTool({ serial: '24F01911', firmwareVersion: '2.5.0' }));
+  phone.usb.faults.attachDifferentTool(
+    new SimulatedTool({ serial: '24F01911', firmwareVersion: '2.5.0' }),
+  );
 
   await runUpgrade();
 
@@ -79,7 +81,10 @@ test('report 11: a tool that boots its old version fails the upgrade', async () 
 
   await runUpgrade();
 
-  expect(getUpgradeState()).toMatchObject({ phase: 'failed', failureCode: 'upgrade_not_installed' });
+  expect(getUpgradeState()).toMatchObject({
+    phase: 'failed',
+    failureCode: 'upgrade_not_installed',
+  });
   expect(await readAuditOutcomes(phone)).toEqual(['upgrade_not_installed']);
 });
 

@@ -1,10 +1,17 @@
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { BENCHMARK_LINK, SimulatedUsb } from '@dev/simulator/SimulatedUsb';
-import { buildSmallPackage, getBlockOffsets, prepareUpgrade, readAuditOutcomes } from '@test/support/firmware';
+import {
+  buildSmallPackage,
+  getBlockOffsets,
+  prepareUpgrade,
+  readAuditOutcomes,
+} from '@test/support/firmware';
 import { readAuditEntries } from '@test/support/services';
 
 test('report 12: continues from the tool’s offset after a partly stored block', async () => {
-  const { tool, file, runUpgrade } = await prepareUpgrade({ usb: new SimulatedUsb(BENCHMARK_LINK) });
+  const { tool, file, runUpgrade } = await prepareUpgrade({
+    usb: new SimulatedUsb(BENCHMARK_LINK),
+  });
   tool.faults.acceptPartialBlock(256);
 
   await runUpgrade();
@@ -22,13 +29,18 @@ test('report 12: stops when the tool keeps answering but stores nothing', async 
   expect(await readAuditOutcomes(phone)).toEqual(['upgrade_stalled']);
 });
 
-test.each([1, 1023, 1024, 1025, 32_767, 32_768, 32_769])('report 13: installs an image of %i bytes', async imageLength => {
-  const { tool, file, runUpgrade } = await prepareUpgrade({ samplePackage: buildSmallPackage({ imageLength }) });
+test.each([1, 1023, 1024, 1025, 32_767, 32_768, 32_769])(
+  'report 13: installs an image of %i bytes',
+  async imageLength => {
+    const { tool, file, runUpgrade } = await prepareUpgrade({
+      samplePackage: buildSmallPackage({ imageLength }),
+    });
 
-  await runUpgrade();
+    await runUpgrade();
 
-  expect(tool.memory.installedImageSha256).toBe(file.imageSha256);
-});
+    expect(tool.memory.installedImageSha256).toBe(file.imageSha256);
+  },
+);
 
 test('report 13: never activates an image that the tool stored wrongly', async () => {
   const { phone, tool, runUpgrade } = await prepareUpgrade();
@@ -41,7 +53,9 @@ test('report 13: never activates an image that the tool stored wrongly', async (
 });
 
 test('report 14: stays within the window that the bootloader advertises', async () => {
-  const { tool, file, runUpgrade } = await prepareUpgrade({ usb: new SimulatedUsb(BENCHMARK_LINK) });
+  const { tool, file, runUpgrade } = await prepareUpgrade({
+    usb: new SimulatedUsb(BENCHMARK_LINK),
+  });
   tool.events.on('reboot', () => tool.faults.limitReceiveBuffers(3));
 
   await runUpgrade();
@@ -75,11 +89,16 @@ test.each([
   ['rebootAtOffset', 'upgrade_interrupted'],
   ['stallAtOffset', 'upgrade_stalled'],
   ['detachAtOffset', 'upgrade_interrupted'],
-] as const)('report 15: %s is audited as %s, with the acknowledged share', async (fault, failureCode) => {
-  const { phone } = await stopTransfer(fault);
+] as const)(
+  'report 15: %s is audited as %s, with the acknowledged share',
+  async (fault, failureCode) => {
+    const { phone } = await stopTransfer(fault);
 
-  expect(await readAuditEntries(phone)).toMatchObject([{ failureCode, detail: { sentPercent: 35 } }]);
-});
+    expect(await readAuditEntries(phone)).toMatchObject([
+      { failureCode, detail: { sentPercent: 35 } },
+    ]);
+  },
+);
 
 test.each(TRANSFER_FAULTS)('report 15: %s ends the wait and releases keep-awake', async fault => {
   const { phone, getUpgradeState } = await stopTransfer(fault);

@@ -4,7 +4,14 @@ import type { PackageOptions } from '@dev/firmware/buildPackage';
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { SimulatedUsb } from '@dev/simulator/SimulatedUsb';
 import { FakePhone } from '@test/fakes/FakePhone';
-import { advanceTime, pressButton, renderApp, renderConnectedApp, restartApp, runExternalEvent } from '@test/support/app';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  renderConnectedApp,
+  restartApp,
+  runExternalEvent,
+} from '@test/support/app';
 import { buildSmallPackage, listPackages } from '@test/support/firmware';
 import { startServices } from '@test/support/services';
 
@@ -49,6 +56,14 @@ describe('an upgrade', () => {
     expect(screen.getByRole('heading', { name: 'Firmware 2.5.0 installed' })).toBeVisible();
   });
 
+  test('starts at the checks when its package is opened from email', async () => {
+    const { phone } = await renderWithListing();
+
+    await runExternalEvent(() => phone.openAttachment('attachment.bin', buildSmallPackage().bytes));
+
+    expect(screen.getByRole('button', { name: 'Install 2.5.0' })).toBeVisible();
+  });
+
   test('ends on a Tool Home that offers no upgrade', async () => {
     await renderCheckStep();
     await installFirmware();
@@ -60,16 +75,23 @@ describe('an upgrade', () => {
   });
 
   test('shows its progress and the time remaining', async () => {
-    const { phone } = await renderWithListing({ usb: new SimulatedUsb({ bytesPerSecond: 4000 }) });
+    const { phone, tool } = await renderWithListing({
+      usb: new SimulatedUsb({ bytesPerSecond: 4000 }),
+    });
     await pressButton('Firmware');
     await chooseFile(phone);
     await advanceTime(500);
 
     await pressButton('Install 2.5.0');
-    await advanceTime(4500);
+    while (tool.memory.storedImage?.offset !== 10 * 1024) {
+      await advanceTime(100);
+    }
+    await advanceTime(100);
 
-    expect(screen.getByRole('progressbar', { name: 'Firmware sent' })).toHaveAccessibilityValue({ now: 40 });
-    expect(screen.getByText('About 4 seconds left')).toBeVisible();
+    expect(screen.getByRole('progressbar', { name: 'Firmware sent' })).toHaveAccessibilityValue({
+      now: 50,
+    });
+    expect(screen.getByText('About 3 seconds left')).toBeVisible();
   });
 
   test('explains the permission prompt after a reboot', async () => {
@@ -131,12 +153,15 @@ test.each([
   ['a corrupt file', { imageSha256: '0'.repeat(64) }, 82, 'The firmware file is damaged'],
   ['a listing mismatch', { imageLength: 100 }, 82, 'The file differs from the published firmware'],
   ['a battery of 49%', {}, 49, 'Battery below 50%'],
-])('%s has its own message, and no Install', async (_description, options, batteryPercent, message) => {
-  await renderCheckStep(options, new SimulatedTool({ batteryPercent }));
+])(
+  '%s has its own message, and no Install',
+  async (_description, options, batteryPercent, message) => {
+    await renderCheckStep(options, new SimulatedTool({ batteryPercent }));
 
-  expect(screen.getByText(message)).toBeVisible();
-  expect(screen.queryByRole('button', { name: /Install/ })).toBeNull();
-});
+    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Install/ })).toBeNull();
+  },
+);
 
 describe('after an unplug during the transfer', () => {
   async function renderInterruptedUpgrade() {

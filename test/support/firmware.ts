@@ -30,7 +30,11 @@ export async function openPackage(phone: FakePhone, services: Services, bytes: U
 }
 
 /** Publishes the packages, signs in and syncs the listing. */
-export async function listPackages(phone: FakePhone, services: Services, ...packages: SamplePackage[]) {
+export async function listPackages(
+  phone: FakePhone,
+  services: Services,
+  ...packages: SamplePackage[]
+) {
   for (const { manifest, bytes } of packages) {
     phone.cloud.server.publishFirmware({ model: manifest.model, version: manifest.version }, bytes);
   }
@@ -45,7 +49,11 @@ interface UpgradeOptions {
 }
 
 /** Stores a package, and then connects the tool. */
-export async function prepareUpgrade({ tool = new SimulatedTool(), usb, samplePackage = buildSmallPackage() }: UpgradeOptions = {}) {
+export async function prepareUpgrade({
+  tool = new SimulatedTool(),
+  usb,
+  samplePackage = buildSmallPackage(),
+}: UpgradeOptions = {}) {
   const phone = await FakePhone.create(usb);
   let services = await startServices(phone);
   const file = await openPackage(phone, services, samplePackage.bytes);
@@ -57,7 +65,10 @@ export async function prepareUpgrade({ tool = new SimulatedTool(), usb, samplePa
   await reconnectTool();
 
   function startUpgrade() {
-    return services.upgradeService.startUpgrade(services.connectionService.store.getState().info!, file);
+    return services.upgradeService.startUpgrade(
+      services.connectionService.store.getState().info!,
+      file,
+    );
   }
   return {
     phone,
@@ -73,7 +84,9 @@ export async function prepareUpgrade({ tool = new SimulatedTool(), usb, samplePa
 }
 
 export function getBlockOffsets(tool: SimulatedTool) {
-  return tool.receivedRequests.filter(request => request.command === 'send_block').map(request => request.offset as number);
+  return tool.receivedRequests
+    .filter(request => request.command === 'send_block')
+    .map(request => request.offset as number);
 }
 
 /** Each audit entry's failure code, or `ok`. */

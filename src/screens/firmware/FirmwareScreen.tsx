@@ -24,17 +24,6 @@ export function FirmwareScreen({ navigation }: ToolScreenProps<'Firmware'>): Rea
   const upgrade = useUpgradeStore(state => state);
   const isUnplugged = upgrade.phase === 'idle' && !info;
 
-  useEffect(() => {
-    if (isUnplugged) {
-      navigation.popToTop();
-    }
-  }, [isUnplugged, navigation]);
-
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => upgradeService.resetState()),
-    [navigation, upgradeService],
-  );
-
   usePreventRemove(upgrade.phase === 'running', async ({ data }) => {
     const isConfirmed = await confirmAction({
       title: t('leave.title'),
@@ -46,6 +35,17 @@ export function FirmwareScreen({ navigation }: ToolScreenProps<'Firmware'>): Rea
       navigation.dispatch(data.action);
     }
   });
+
+  useEffect(() => {
+    if (isUnplugged) {
+      navigation.popToTop();
+    }
+  }, [isUnplugged, navigation]);
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => upgradeService.resetState()),
+    [navigation, upgradeService],
+  );
 
   switch (upgrade.phase) {
     case 'idle':

@@ -11,6 +11,7 @@ import {
 import { AppError } from '@/domain/appError';
 import { type FirmwareOption, mergeFirmwareOptions } from '@/domain/firmware/firmwareOption';
 import { checkPackageSize, type FirmwareFile } from '@/domain/firmware/firmwarePackage';
+import { copyToCache } from '@/services/externalFiles';
 import type { ServiceContext } from '@/services/ServiceContext';
 
 import { extractPackage } from './extractPackage';
@@ -45,7 +46,7 @@ export class FirmwareFileService {
       return null;
     }
     checkPackageSize(externalFile.byteCount ?? 0);
-    return externalFile.copyToCache();
+    return copyToCache(externalFile);
   }
 
   /** Checks and stores the package. One that is already stored keeps its ID. */

@@ -87,9 +87,9 @@ export class UpgradeService {
   /** Checks `file` against the tool, and audits a failed check. */
   async selectFile(info: ToolInfo, file: FirmwareFile): Promise<CheckedUpgrade> {
     const upgrade = await this.checkFile(info, file).catch(async (error: unknown) => {
- await this.recordRefusal(info, file, getErrorCode(error));
- throw error;
-});
+      await this.recordRefusal(info, file, getErrorCode(error));
+      throw error;
+    });
     const failureCode = findBlockingFailure(upgrade.check);
     if (failureCode) {
       await this.recordRefusal(info, file, failureCode);

@@ -13,8 +13,7 @@ import {
 } from '@/domain/firmware/firmwarePackage';
 import type { FileStore } from '@/platform/files';
 import type { Platform } from '@/platform/platform';
-
-const ZIP_SIGNATURE = 'PK\x03\x04';
+import { hasZipSignature } from '@/services/externalFiles';
 
 type PackagePlatform = Pick<Platform, 'fileStore' | 'zipArchiver'>;
 
@@ -38,11 +37,6 @@ export async function extractPackage(
     throw new CorruptImageError(manifest);
   }
   return { manifest, imagePath };
-}
-
-export async function hasZipSignature(fileStore: FileStore, path: string): Promise<boolean> {
-  const bytes = await fileStore.readBytes(path, 0, ZIP_SIGNATURE.length);
-  return Buffer.from(bytes).toString('latin1') === ZIP_SIGNATURE;
 }
 
 async function extractEntries(

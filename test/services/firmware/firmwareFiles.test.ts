@@ -1,5 +1,11 @@
 import { FakePhone } from '@test/fakes/FakePhone';
-import { advanceUntilSettled, buildSmallPackage, listPackages, openPackage, prepareUpgrade } from '@test/support/firmware';
+import {
+  advanceUntilSettled,
+  buildSmallPackage,
+  listPackages,
+  openPackage,
+  prepareUpgrade,
+} from '@test/support/firmware';
 import { startServices } from '@test/support/services';
 
 const samplePackage = buildSmallPackage();
@@ -45,7 +51,9 @@ describe('stored packages', () => {
     const { phone, services } = await prepareDownload();
     phone.pickedFile = { name: 'video.mp4', byteCount: 67_108_865, copyToCache: jest.fn() };
 
-    await expect(services.firmwareFileService.pickPackage()).rejects.toMatchObject({ code: 'firmware_too_large' });
+    await expect(services.firmwareFileService.pickPackage()).rejects.toMatchObject({
+      code: 'firmware_too_large',
+    });
 
     expect(phone.pickedFile.copyToCache).not.toHaveBeenCalled();
   });
@@ -63,7 +71,9 @@ describe('stored packages', () => {
     tool.faults.detachAtOffset(5000);
     await runUpgrade();
 
-    await expect(getServices().firmwareFileService.deleteFile(file)).rejects.toMatchObject({ code: 'firmware_in_use' });
+    await expect(getServices().firmwareFileService.deleteFile(file)).rejects.toMatchObject({
+      code: 'firmware_in_use',
+    });
   });
 
   test('listed and stored packages are sorted by model, then newest first', async () => {
@@ -85,7 +95,9 @@ describe('a download', () => {
 
     await downloadPackage();
 
-    expect(await services.firmwareFileService.listOptions()).toMatchObject([{ file: { version: '2.5.0', source: 'cloud' } }]);
+    expect(await services.firmwareFileService.listOptions()).toMatchObject([
+      { file: { version: '2.5.0', source: 'cloud' } },
+    ]);
   });
 
   test('carries the access token', async () => {
@@ -93,7 +105,9 @@ describe('a download', () => {
 
     await downloadPackage();
 
-    expect(phone.cloud.requests.at(-1)?.headers).toEqual({ Authorization: `Bearer ${phone.secrets.get('accessToken')}` });
+    expect(phone.cloud.requests.at(-1)?.headers).toEqual({
+      Authorization: `Bearer ${phone.secrets.get('accessToken')}`,
+    });
   });
 
   test.each([
@@ -114,7 +128,10 @@ describe('a download', () => {
   test('refuses a valid package whose SHA-256 is not the listed one', async () => {
     const { services, listedFirmware } = await prepareDownload();
 
-    const download = services.firmwareDownloadService.downloadPackage({ ...listedFirmware, sha256: '0'.repeat(64) });
+    const download = services.firmwareDownloadService.downloadPackage({
+      ...listedFirmware,
+      sha256: '0'.repeat(64),
+    });
 
     await expect(download).rejects.toMatchObject({ code: 'firmware_corrupt' });
   });

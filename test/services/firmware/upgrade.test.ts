@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { ToolClient } from '@/protocol/ToolClient';
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { BENCHMARK_LINK, SimulatedUsb } from '@dev/simulator/SimulatedUsb';
-import { advanceUntilSettled, buildSmallPackage, getBlockOffsets, prepareUpgrade, readAuditOutcomes } from '@test/support/firmware';
+import {
+  advanceUntilSettled,
+  buildSmallPackage,
+  getBlockOffsets,
+  prepareUpgrade,
+  readAuditOutcomes,
+} from '@test/support/firmware';
 import { readAuditEntries } from '@test/support/services';
 
 describe('an uninterrupted upgrade', () => {
@@ -12,7 +18,10 @@ describe('an uninterrupted upgrade', () => {
 
     await runUpgrade();
 
-    expect(tool.memory).toMatchObject({ firmwareVersion: '2.5.0', installedImageSha256: file.imageSha256 });
+    expect(tool.memory).toMatchObject({
+      firmwareVersion: '2.5.0',
+      installedImageSha256: file.imageSha256,
+    });
   });
 
   test('leaves one audit entry', async () => {
@@ -24,7 +33,13 @@ describe('an uninterrupted upgrade', () => {
       {
         action: 'upgrade',
         result: 'ok',
-        detail: { previousVersion: '2.4.1', version: '2.5.0', sentPercent: 100, changedSlots: [], factorChange: null },
+        detail: {
+          previousVersion: '2.4.1',
+          version: '2.5.0',
+          sentPercent: 100,
+          changedSlots: [],
+          factorChange: null,
+        },
       },
     ]);
   });
@@ -57,12 +72,18 @@ describe('an uninterrupted upgrade', () => {
   });
 
   test('reads the image in chunks of 32 KiB', async () => {
-    const { phone, runUpgrade } = await prepareUpgrade({ samplePackage: buildSmallPackage({ imageLength: 70_000 }) });
+    const { phone, runUpgrade } = await prepareUpgrade({
+      samplePackage: buildSmallPackage({ imageLength: 70_000 }),
+    });
     const readBytes = jest.spyOn(phone.fileStore, 'readBytes');
 
     await runUpgrade();
 
-    expect(readBytes.mock.calls.map(([, offset, length]) => [offset, length])).toEqual([[0, 32_768], [32_768, 32_768], [65_536, 32_768]]);
+    expect(readBytes.mock.calls.map(([, offset, length]) => [offset, length])).toEqual([
+      [0, 32_768],
+      [32_768, 32_768],
+      [65_536, 32_768],
+    ]);
   });
 
   test('works with a block size that does not divide the chunk size', async () => {
@@ -83,7 +104,9 @@ describe('an uninterrupted upgrade', () => {
 
     await runUpgrade();
 
-    expect(await readAuditEntries(phone)).toMatchObject([{ detail: { changedSlots: [1], factorChange: { previous: 1, next: 1.05 } } }]);
+    expect(await readAuditEntries(phone)).toMatchObject([
+      { detail: { changedSlots: [1], factorChange: { previous: 1, next: 1.05 } } },
+    ]);
   });
 
   test('installs the right image over a link that drops, corrupts, repeats and delays frames', async () => {
@@ -91,7 +114,13 @@ describe('an uninterrupted upgrade', () => {
       usb: new SimulatedUsb(BENCHMARK_LINK),
       samplePackage: buildSmallPackage({ imageLength: 100_000 }),
     });
-    phone.usb.faults.injectFrameFaults({ seed: 6, dropRate: 0.01, corruptRate: 0.01, duplicateRate: 0.02, lateRate: 0.01 });
+    phone.usb.faults.injectFrameFaults({
+      seed: 6,
+      dropRate: 0.01,
+      corruptRate: 0.01,
+      duplicateRate: 0.02,
+      lateRate: 0.01,
+    });
 
     await runUpgrade();
 
@@ -160,7 +189,8 @@ describe('an unplug during the transfer', () => {
   });
 
   test('still compares the Psets with those from before the first attempt', async () => {
-    const { tool, restartApp, reconnectTool, runUpgrade, getUpgradeState } = await interruptUpgrade();
+    const { tool, restartApp, reconnectTool, runUpgrade, getUpgradeState } =
+      await interruptUpgrade();
     tool.faults.alterPsetOnUpgrade(1);
 
     await restartApp();
@@ -173,11 +203,17 @@ describe('an unplug during the transfer', () => {
   test('at arbitrary offsets always ends with the right image, and resends at most one window each', async () => {
     const blockCount = 40;
     const samplePackage = buildSmallPackage({ imageLength: blockCount * 1024 - 7 });
-    const offsets = fc.array(fc.integer({ min: 1, max: samplePackage.image.length }), { minLength: 1, maxLength: 4 });
+    const offsets = fc.array(fc.integer({ min: 1, max: samplePackage.image.length }), {
+      minLength: 1,
+      maxLength: 4,
+    });
 
     const property = fc.asyncProperty(offsets, async unplugOffsets => {
       const usb = new SimulatedUsb(BENCHMARK_LINK);
-      const { tool, file, reconnectTool, runUpgrade } = await prepareUpgrade({ usb, samplePackage });
+      const { tool, file, reconnectTool, runUpgrade } = await prepareUpgrade({
+        usb,
+        samplePackage,
+      });
       // Unlike the tool's own record, this includes the blocks that were lost in the cable.
       const sendRequest = jest.spyOn(ToolClient.prototype, 'sendRequest');
       let attemptCount = 0;
@@ -217,7 +253,10 @@ describe('an app that ends during the upgrade', () => {
 
     await advanceUntilSettled(getServices().upgradeService.openRecovery());
 
-    expect(getUpgradeState()).toMatchObject({ phase: 'interrupted', job: { file: { version: '2.5.0' } } });
+    expect(getUpgradeState()).toMatchObject({
+      phase: 'interrupted',
+      job: { file: { version: '2.5.0' } },
+    });
   });
 
   test('audits the attempt as not applied if it was sending', async () => {
@@ -229,7 +268,10 @@ describe('an app that ends during the upgrade', () => {
   test('audits the success and its changes on the next connection if the tool was rebooting', async () => {
     const { phone } = await restartAppDuring('rebooting');
 
-    expect(await readAuditEntries(phone)).toMatchObject([{ failureCode: 'not_confirmed' }, { result: 'ok', detail: { changedSlots: [1] } }]);
+    expect(await readAuditEntries(phone)).toMatchObject([
+      { failureCode: 'not_confirmed' },
+      { result: 'ok', detail: { changedSlots: [1] } },
+    ]);
   });
 
   test('shows the outcome on the next connection if the tool was rebooting', async () => {

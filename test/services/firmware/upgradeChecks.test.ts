@@ -1,8 +1,17 @@
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
-import { buildSmallPackage, listPackages, openPackage, prepareUpgrade, readAuditOutcomes } from '@test/support/firmware';
+import {
+  buildSmallPackage,
+  listPackages,
+  openPackage,
+  prepareUpgrade,
+  readAuditOutcomes,
+} from '@test/support/firmware';
 import { startConnectedServices } from '@test/support/services';
 
-async function expectRefusal({ phone, tool, runUpgrade }: Awaited<ReturnType<typeof prepareUpgrade>>, code: string) {
+async function expectRefusal(
+  { phone, tool, runUpgrade }: Awaited<ReturnType<typeof prepareUpgrade>>,
+  code: string,
+) {
   await expect(runUpgrade()).rejects.toMatchObject({ code });
   expect(tool.receivedWrites).toEqual([]);
   expect(await readAuditOutcomes(phone)).toEqual([code]);
@@ -22,7 +31,11 @@ test('refuses a package for another hardware revision', async () => {
 
 test.each(['2.5.0', '2.5'])('refuses a package that differs from the listed %s', async version => {
   const upgrade = await prepareUpgrade();
-  await listPackages(upgrade.phone, upgrade.getServices(), buildSmallPackage({ version, imageLength: 100 }));
+  await listPackages(
+    upgrade.phone,
+    upgrade.getServices(),
+    buildSmallPackage({ version, imageLength: 100 }),
+  );
 
   await expectRefusal(upgrade, 'firmware_listing_mismatch');
 });
@@ -52,7 +65,9 @@ test('refuses a tool that has been unplugged', async () => {
 });
 
 test('accepts a battery of exactly 50%', async () => {
-  const { tool, runUpgrade } = await prepareUpgrade({ tool: new SimulatedTool({ batteryPercent: 50 }) });
+  const { tool, runUpgrade } = await prepareUpgrade({
+    tool: new SimulatedTool({ batteryPercent: 50 }),
+  });
 
   await runUpgrade();
 
@@ -63,7 +78,9 @@ test('audits a corrupt package that is opened for a connected tool', async () =>
   const { phone, services } = await startConnectedServices();
   const { bytes } = buildSmallPackage({ imageSha256: '0'.repeat(64) });
 
-  await expect(openPackage(phone, services, bytes)).rejects.toMatchObject({ code: 'firmware_corrupt' });
+  await expect(openPackage(phone, services, bytes)).rejects.toMatchObject({
+    code: 'firmware_corrupt',
+  });
 
   expect(await readAuditOutcomes(phone)).toEqual(['firmware_corrupt']);
 });
@@ -79,7 +96,10 @@ test.each([
 
   await openPackage(phone, services, samplePackage.bytes);
 
-  expect(services.upgradeService.store.getState()).toMatchObject({ phase: 'checked', check: { warnings } });
+  expect(services.upgradeService.store.getState()).toMatchObject({
+    phase: 'checked',
+    check: { warnings },
+  });
 });
 
 test('warns of a package that the listing lacks', async () => {
@@ -87,5 +107,7 @@ test('warns of a package that the listing lacks', async () => {
 
   await openPackage(phone, services, buildSmallPackage().bytes);
 
-  expect(services.upgradeService.store.getState()).toMatchObject({ check: { warnings: ['unlisted'] } });
+  expect(services.upgradeService.store.getState()).toMatchObject({
+    check: { warnings: ['unlisted'] },
+  });
 });
