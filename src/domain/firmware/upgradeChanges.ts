@@ -1,8 +1,6 @@
-import isEqual from 'fast-deep-equal';
-
 import type { AuditDetail } from '@/domain/audit';
-import { SLOTS } from '@/domain/pset';
-import { findToolPset, getToolConfiguration, type ToolState } from '@/domain/tool';
+import { diffConfigurations } from '@/domain/configurationDiff';
+import { getToolConfiguration, type ToolState } from '@/domain/tool';
 
 export type UpgradeDetail = Extract<AuditDetail, { kind: 'upgrade' }>;
 export type UpgradeBaseline = NonNullable<UpgradeDetail['baseline']>;
@@ -22,13 +20,15 @@ export function findUpgradeChanges(
   if (!baseline) {
     return { changedSlots: [], factorChange: null };
   }
-  const previousPsets = new Map(baseline.psets.map(({ slot, pset }) => [slot, pset]));
+  const configuration = getToolConfiguration(tool);
+  const { slotChanges } = diffConfigurations(
+    { ...configuration, psets: baseline.psets },
+    configuration,
+  );
   const previous = baseline.calibrationFactor;
   const next = tool.calibration.calibrationFactor;
   return {
-    changedSlots: SLOTS.filter(
-      slot => !isEqual(previousPsets.get(slot), findToolPset(tool, slot)?.pset),
-    ),
+    changedSlots: slotChanges.map(change => change.slot),
     factorChange: previous === next ? null : { previous, next },
   };
 }

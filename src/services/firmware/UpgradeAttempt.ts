@@ -5,6 +5,7 @@ import { createJobDetail, type UpgradeJob } from '@/domain/firmware/upgradeJob';
 import { verifyWrite } from '@/domain/verifyWrite';
 import { sendImage } from '@/protocol/sendImage';
 import type { ToolClient } from '@/protocol/ToolClient';
+import { takeSnapshot } from '@/services/clone/takeSnapshot';
 import type { ServiceContext } from '@/services/ServiceContext';
 import type { UpdateDetail } from '@/services/ToolWriteService';
 
@@ -60,7 +61,8 @@ export class UpgradeAttempt {
   private async enterBootloader(client: ToolClient): Promise<ToolClient> {
     const { connectionService, database } = this.context;
     const tool = await connectionService.refreshTool(this.job.toolSerial);
-    this.job = { ...this.job, baseline: getUpgradeBaseline(tool) };
+    const snapshotId = await takeSnapshot(this.context, tool);
+    this.job = { ...this.job, snapshotId, baseline: getUpgradeBaseline(tool) };
     await saveUpgradeJob(database, this.job);
     this.reportStage('entering_bootloader');
     return rebootTool(connectionService, client, 'enter_bootloader');
