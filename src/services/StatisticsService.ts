@@ -1,0 +1,147 @@
+import { listResults } from '@/database/resultRepository';
+import {
+  listCalibrationTimes,
+  listDayTotals,
+  listRevisions,
+  listTotals,
+  readSample,
+} from '@/database/statisticsRepository';
+import { findFailingPsets, type Finding } from '@/domain/analysis/findings';
+import { getRevisionKey, getRevisionLimits, type Revision } from '@/domain/analysis/revision';
+import { analyzeSample, type SampleAnalysis } from '@/domain/analysis/sampleAnalysis';
+import {
+  countOutcomes,
+  countRevisionOutcomes,
+  type DayCounts,
+  type OutcomeCounts,
+  type RevisionOutcomes,
+} from '@/domain/analysis/totals';
+import type { CsvCell } from '@/domain/csv';
+import { createFileName } from '@/domain/fileName';
+import { getPeriodBounds, listLastDays, type Period, type PeriodBounds } from '@/domain/period';
+import { MEASURED_QUANTITIES, type MeasuredQuantity } from '@/domain/results/limits';
+
+import type { ServiceContext } from './ServiceContext';
+
+const MIN_CHART_DAY_COUNT = 7;
+const MAX_CHART_DAY_COUNT = 31;
+
+/** One tool's results within a period. */
+export interface StatisticsScope extends PeriodBounds {
+  toolSerial: string;
+}
+
+export interface PeriodOverview extends OutcomeCounts {
+  scope: StatisticsScope;
+  /** By slot, and then newest first. */
+  revisions: RevisionOutcomes[];
+  /** The 7 to 31 days that end with the period, oldest first. */
+  days: DayCounts[];
+  /** The time of the tool's latest stored result, in any period. */
+  latestResultAt: number | null;
+}
+
+export interface ToolHealth {
+  today: OutcomeCounts;
+  findings: Finding[];
+}
+
+export interface RevisionAnalysis {
+  /** Null if no rundown in the scope has a usable measurement. */
+  sample: SampleAnalysis | null;
+  /** The time of each value of the sample. */
+  times: number[];
+  excludedCount: number;
+  calibrationTimes: number[];
+}
+
+export interface SummaryRow extends RevisionAnalysis {
+  scope: StatisticsScope;
+  revision: RevisionOutcomes;
+  quantity: MeasuredQuantity;
+}
+
+export interface SummaryCsvColumn {
+  header: string;
+  getCell(row: SummaryRow): CsvCell;
+}
+
+/** Computes statistics from stored results, so it needs no connection. */
+export class StatisticsService {
+  constructor(private readonly context: ServiceContext) {}
+
+  async loadOverview(toolSerial: string, period: Period): Promise<PeriodOverview> {
+    const { database } = this.context;
+    const bounds = getPeriodBounds(period, Date.now());
+    // One transaction, so that a result stored meanwhile cannot make the figures disagree.
+    return database.runTransaction(async transaction => {
+      const totals = await listTotals(transaction, toolSerial, bounds);
+      const revisions = await listRevisions(transaction, toolSerial, bounds);
+      const days = await listDayTotals(transaction, toolSerial, listChartDays(bounds));
+      const latestPage = { order: 'newest_first', limit: 1 } as const;
+      const [latestResult] = await listResults(transaction, { toolSerial }, latestPage);
+      return {
+        scope: { toolSerial, ...bounds },
+        ...countOutcomes(totals),
+        revisions: revisions.map(revision => countRevisionOutcomes(revision, totals)),
+        days: days.map(day => ({ startAt: day.startAt, ...countOutcomes(day.totals) })),
+        latestResultAt: latestResult?.at ?? null,
+      };
+    });
+  }
+
+  /** Always examines the last 30 days, whichever period a screen shows. */
+  async loadHealth(toolSerial: string): Promise<ToolHealth> {
+    const { database } = this.context;
+    const bounds = getPeriodBounds('last30Days', Date.now());
+    const days = await listDayTotals(database, toolSerial, listLastDays(bounds, Infinity));
+    const revisions = await listRevisions(database, toolSerial, bounds);
+    return {
+      today: countOutcomes(days.at(-1)?.totals ?? []),
+      findings: findFailingPsets(revisions, days),
+    };
+  }
+
+  async analyzeRevision(
+    scope: StatisticsScope,
+    revision: Revision,
+    quantity: MeasuredQuantity,
+  ): Promise<RevisionAnalysis> {
+    const { database } = this.context;
+    const filter = { ...scope, ...getRevisionKey(revision) };
+    const { values, times, excludedCount } = await readSample(database, filter, quantity);
+    return {
+      sample: analyzeSample(values, quantity, getRevisionLimits(revision, quantity)),
+      times,
+      excludedCount,
+      calibrationTimes: await listCalibrationTimes(database, scope.toolSerial, scope),
+    };
+  }
+
+  /** Shares a CSV file with one row for each revision and quantity. */
+  exportSummary(
+    { scope, revisions }: Pick<PeriodOverview, 'scope' | 'revisions'>,
+    fileTitle: string,
+    columns: SummaryCsvColumn[],
+  ): Promise<void> {
+    const fileName = createFileName([fileTitle, scope.toolSerial], Date.now(), 'csv');
+    const header = columns.map(column => column.header);
+    return this.context.exportService.shareCsv(fileName, header, async appendRows => {
+      for (const revision of revisions) {
+        for (const quantity of MEASURED_QUANTITIES) {
+          const analysis = await this.analyzeRevision(scope, revision, quantity);
+          const row = { scope, revision, quantity, ...analysis };
+          await appendRows([columns.map(column => column.getCell(row))]);
+        }
+      }
+    });
+  }
+}
+
+/** A short period gets the days before it for comparison. */
+function listChartDays(bounds: PeriodBounds): PeriodBounds[] {
+  const days = listLastDays(bounds, MAX_CHART_DAY_COUNT);
+  return days.length < MIN_CHART_DAY_COUNT
+    ? listLastDays({ startAt: -Infinity, endAt: bounds.endAt }, MIN_CHART_DAY_COUNT)
+    : days;
+}
