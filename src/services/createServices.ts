@@ -26,6 +26,7 @@ import { runInBackground, type ServiceEvents } from './serviceEvents';
 import { SettingsService } from './SettingsService';
 import { SetupService } from './SetupService';
 import { SharedFileService } from './SharedFileService';
+import { StatisticsService } from './StatisticsService';
 import { ToolRecordService } from './ToolRecordService';
 import { ToolWriteService } from './ToolWriteService';
 import { VirtualPsetService } from './VirtualPsetService';
@@ -49,6 +50,7 @@ export interface Services extends ServiceContext {
   auditLogService: AuditLogService;
   resultService: ResultService;
   curveService: CurveService;
+  statisticsService: StatisticsService;
 }
 
 /** Opens the phone's storage and starts every service. */
@@ -81,6 +83,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     auditLogService: new AuditLogService(context),
     resultService: new ResultService(context),
     curveService: new CurveService(context),
+    statisticsService: new StatisticsService(context),
   };
   // Last, so that every service has registered its listeners.
   runInBackground(context.events, context.toolWriteService.recoverPendingWrites());
