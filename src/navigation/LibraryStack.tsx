@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { BackupDetailScreen } from '@/screens/clone/BackupDetailScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { VirtualPsetEditorScreen } from '@/screens/psetEditor/VirtualPsetEditorScreen';
 
@@ -17,6 +18,7 @@ export function LibraryStack(): ReactElement {
     <Stack.Navigator {...createStackProps(LIST_PANES)}>
       <Stack.Screen name="Library" component={LibraryRoute} />
       <Stack.Screen name="VirtualPsetEditor" component={VirtualPsetEditorScreen} />
+      <Stack.Screen name="BackupDetail" component={BackupDetailScreen} />
     </Stack.Navigator>
   );
 }

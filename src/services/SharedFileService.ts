@@ -1,16 +1,22 @@
 import { Buffer } from 'buffer';
 import { v4 as createUuid } from 'uuid';
 
+import { listNamedBackups, saveBackup } from '@/database/backupRepository';
 import { listVirtualPsets, saveVirtualPset } from '@/database/virtualPsetRepository';
 import { AppError, getErrorCode } from '@/domain/appError';
+import { type Backup, createBackup, getSourceToolName } from '@/domain/backup';
 import { createFileName } from '@/domain/fileName';
 import { MAX_PACKAGE_BYTE_COUNT } from '@/domain/firmware/firmwarePackage';
+import { planBackupImport } from '@/domain/library/backupImport';
 import { checkFileSize } from '@/domain/library/fileEnvelope';
-import { type DuplicateResolution, planPsetImport } from '@/domain/library/psetImport';
+import { planPsetImport } from '@/domain/library/psetImport';
 import {
+  type DuplicateResolution,
   readSharedFile,
+  type SharedBackup,
   type SharedContent,
   type SharedPset,
+  writeBackupFile,
   writePsetFile,
 } from '@/domain/library/sharedFile';
 import type { ExternalFile } from '@/platform/files';
@@ -32,6 +38,13 @@ export class SharedFileService {
         ? psets.flatMap(({ pset, targetModel }) => [pset.name, targetModel])
         : [`${psets.length} Psets`];
     await this.shareJson(nameParts, Date.now(), writePsetFile(psets));
+  }
+
+  /** A snapshot has no name, so it is shared under its tool's. */
+  async shareBackup(backup: Backup): Promise<void> {
+    const name = backup.name ?? getSourceToolName(backup);
+    const text = writeBackupFile({ ...backup, name });
+    await this.shareJson([name, backup.sourceSerial], backup.createdAt, text);
   }
 
   /** Recognises the file by its content and checks it. Nothing is stored. */
@@ -62,6 +75,16 @@ export class SharedFileService {
       }
     });
     events.emit('recordsChanged', 'virtualPsets');
+  }
+
+  async importBackup(backup: SharedBackup, resolution: DuplicateResolution): Promise<void> {
+    const { database, events } = this.context;
+    await database.runTransaction(async transaction => {
+      const library = await listNamedBackups(transaction);
+      const { id = createUuid(), name } = planBackupImport(backup, library, resolution);
+      await saveBackup(transaction, createBackup(id, name, backup));
+    });
+    events.emit('recordsChanged', 'backups');
   }
 
   private shareJson(nameParts: string[], at: number, text: string): Promise<void> {

@@ -1,11 +1,9 @@
 // The versioned, checksummed JSON around every shared file. See docs/file-formats.md.
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
 import { Buffer } from 'buffer';
-import stringifyCanonically from 'fast-json-stable-stringify';
 import { z } from 'zod';
 
 import { AppError } from '@/domain/appError';
+import { hashCanonicalJson } from '@/domain/canonicalHash';
 
 const FORMAT = 'snugpoint';
 const FORMAT_VERSION = 1;
@@ -19,7 +17,7 @@ const SIGNATURE_SEARCH_LENGTH = 256;
 const envelopeSchema = z.looseObject({ format: z.literal(FORMAT) });
 
 export function writeEnvelope(payload: object): string {
-  const checksum = computeChecksum(payload);
+  const checksum = hashCanonicalJson(payload);
   const envelope = { format: FORMAT, formatVersion: FORMAT_VERSION, sha256: checksum, payload };
   return `${JSON.stringify(envelope, null, 2)}\n`;
 }
@@ -64,14 +62,10 @@ function hasChecksum(payload: unknown, expectedChecksum: unknown): boolean {
   try {
     return (
       JSON.stringify(payload).length <= MAX_PAYLOAD_LENGTH &&
-      computeChecksum(payload) === expectedChecksum
+      hashCanonicalJson(payload) === expectedChecksum
     );
   } catch {
     // The stack overflowed, so `payload` is nested far more deeply than any that the app writes.
     return false;
   }
-}
-
-function computeChecksum(payload: unknown): string {
-  return bytesToHex(sha256(Buffer.from(stringifyCanonically(payload))));
 }

@@ -1,3 +1,4 @@
+import type { NamedBackup } from '@/domain/backup';
 import type { VirtualPset } from '@/domain/pset';
 import { normalizeSearchText } from '@/domain/text';
 
@@ -6,6 +7,12 @@ type Search<Item> = (query: string) => Item[];
 
 export function createVirtualPsetSearch(virtualPsets: VirtualPset[]): Search<VirtualPset> {
   return createSearch(virtualPsets, ({ pset, targetModel }) => `${pset.name} ${targetModel}`);
+}
+
+export function createBackupSearch(backups: NamedBackup[]): Search<NamedBackup> {
+  return createSearch(backups, ({ name, model, sourceSerial, payload }) =>
+    [name, model, sourceSerial, payload.setup.toolName].join(' '),
+  );
 }
 
 /** Normalises each item's text once, so that a keystroke only compares strings. */

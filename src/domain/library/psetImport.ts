@@ -1,10 +1,8 @@
 import type { VirtualPset } from '@/domain/pset';
 import { MAX_PSET_NAME_LENGTH } from '@/domain/psetValidation';
 
-import type { SharedPset } from './sharedFile';
+import type { DuplicateResolution, SharedPset } from './sharedFile';
 import { createUniqueName } from './uniqueName';
-
-export type DuplicateResolution = 'replace' | 'keep_both';
 
 export interface PsetImportItem extends SharedPset {
   /** The virtual Pset in the Library that has the same model and name. */

@@ -1,18 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { createVirtualPsetSearch } from '@/domain/library/librarySearch';
+import type { NamedBackup } from '@/domain/backup';
+import { createBackupSearch, createVirtualPsetSearch } from '@/domain/library/librarySearch';
 import type { VirtualPset } from '@/domain/pset';
+import { useBackups } from '@/hooks/useBackups';
 import { useVirtualPsets } from '@/hooks/useVirtualPsets';
 
-export const LIBRARY_FILTERS = ['all', 'virtualPsets'] as const;
+export const LIBRARY_FILTERS = ['all', 'virtualPsets', 'backups'] as const;
 export type LibraryFilter = (typeof LIBRARY_FILTERS)[number];
 
 type SectionItem<Type, Value> =
   | { key: string; type: Type; isHeader: true; values: Value[] }
   | { key: string; type: Type; isHeader: false; value: Value; isFirst: boolean; isLast: boolean };
 
-export type LibraryItem = SectionItem<'virtualPsets', VirtualPset>;
+export type LibraryItem =
+  SectionItem<'virtualPsets', VirtualPset> | SectionItem<'backups', NamedBackup>;
 
 interface LibraryItems {
   /** Gives the loading or error state while there are no items. */
@@ -23,14 +26,33 @@ interface LibraryItems {
 }
 
 export function useLibraryItems(searchText: string, filter: LibraryFilter): LibraryItems {
-  const query = useVirtualPsets();
-  const searchPsets = useMemo(() => createVirtualPsetSearch(query.data ?? []), [query.data]);
-  const virtualPsets = searchPsets(searchText);
-  const items = createSection('virtualPsets', virtualPsets);
+  const psetQuery = useVirtualPsets();
+  const backupQuery = useBackups();
+  const searchPsets = useMemo(
+    () => createVirtualPsetSearch(psetQuery.data ?? []),
+    [psetQuery.data],
+  );
+  const searchBackups = useMemo(
+    () => createBackupSearch(backupQuery.data ?? []),
+    [backupQuery.data],
+  );
+
+  // One section alone would look like the whole Library, so neither is listed until both are read.
+  const unfinishedQuery = [psetQuery, backupQuery].find(query => !query.isSuccess);
+  const virtualPsets = unfinishedQuery ? [] : searchPsets(searchText);
+  const backups = unfinishedQuery ? [] : searchBackups(searchText);
+  const items = [
+    ...createSection('virtualPsets', virtualPsets),
+    ...createSection('backups', backups),
+  ];
   return {
-    query,
+    query: unfinishedQuery ?? psetQuery,
     items: filter === 'all' ? items : items.filter(item => item.type === filter),
-    matchCounts: { all: virtualPsets.length, virtualPsets: virtualPsets.length },
+    matchCounts: {
+      all: virtualPsets.length + backups.length,
+      virtualPsets: virtualPsets.length,
+      backups: backups.length,
+    },
   };
 }
 

@@ -7,7 +7,7 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useOverlay } from '@/components/overlay/useOverlay';
-import type { DuplicateResolution } from '@/domain/library/psetImport';
+import type { DuplicateResolution } from '@/domain/library/sharedFile';
 import { useKeyedAction } from '@/hooks/useKeyedAction';
 
 interface ImportLayoutProps {

@@ -1,13 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupRow } from '@/components/backup/BackupRow';
 import { Button } from '@/components/common/Button';
 import { IconTile } from '@/components/common/IconTile';
 import { ListCardItem } from '@/components/common/ListCard';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { VirtualPsetRow } from '@/components/library/VirtualPsetRow';
 import type { VirtualPset } from '@/domain/pset';
+import type { LibraryNavigation } from '@/navigation/routes';
 import type { LibraryItem } from '@/screens/library/useLibraryItems';
 import type { PsetSelection } from '@/screens/library/usePsetSelection';
 import type { VirtualPsetMenu } from '@/screens/library/useVirtualPsetMenu';
@@ -25,19 +28,31 @@ export function LibraryListItem({
   menu,
 }: PsetControls & { item: LibraryItem }): ReactElement {
   const { t } = useTranslation('library');
+  const navigation = useNavigation<LibraryNavigation>();
   if (item.isHeader) {
     return (
       <View style={styles.header}>
         <SectionHeader
           title={t(`sections.${item.type}`)}
-          trailing={<SelectButton virtualPsets={item.values} selection={selection} />}
+          trailing={
+            item.type === 'virtualPsets' && (
+              <SelectButton virtualPsets={item.values} selection={selection} />
+            )
+          }
         />
       </View>
     );
   }
   return (
     <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
-      <PsetRow virtualPset={item.value} selection={selection} menu={menu} />
+      {item.type === 'virtualPsets' ? (
+        <PsetRow virtualPset={item.value} selection={selection} menu={menu} />
+      ) : (
+        <BackupRow
+          backup={item.value}
+          onPress={() => navigation.navigate('BackupDetail', { backupId: item.value.id })}
+        />
+      )}
     </ListCardItem>
   );
 }
