@@ -16,7 +16,7 @@ export function createBackupSearch(backups: NamedBackup[]): Search<NamedBackup> 
 }
 
 /** Normalises each item's text once, so that a keystroke only compares strings. */
-function createSearch<Item>(items: Item[], getText: (item: Item) => string): Search<Item> {
+export function createSearch<Item>(items: Item[], getText: (item: Item) => string): Search<Item> {
   const entries = items.map(item => ({ item, text: normalizeText(getText(item)) }));
   return query => {
     const words = normalizeText(query).split(/\s+/);
