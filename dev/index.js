@@ -4,6 +4,8 @@ import { AppRegistry } from 'react-native';
 import { App } from '@/App';
 import { createNativePlatform } from '@/platform/native/createNativePlatform';
 import { LastMailSection } from '@dev/cloud/LastMailSection';
+import { FirmwareSection } from '@dev/firmware/FirmwareSection';
+import { SampleAttachments } from '@dev/firmware/SampleAttachments';
 import { DevPanel } from '@dev/panel/DevPanel';
 import { DevShell } from '@dev/panel/DevShell';
 import { createScenario } from '@dev/simulator/scenarios';
@@ -12,7 +14,9 @@ import { BENCHMARK_LINK } from '@dev/simulator/SimulatedUsb';
 import { name as appName } from '../app.json';
 
 const scenario = createScenario('default', { link: BENCHMARK_LINK });
-const platform = { ...createNativePlatform('http://localhost:5170'), usbSerial: scenario.usb };
+const nativePlatform = createNativePlatform('http://localhost:5170');
+const attachments = new SampleAttachments(nativePlatform.incomingFiles, nativePlatform.fileStore);
+const platform = { ...nativePlatform, usbSerial: scenario.usb, incomingFiles: attachments };
 const panel = (
   <DevPanel scenario={scenario}>
     <LastMailSection mailSinkUrl="http://localhost:5172" />

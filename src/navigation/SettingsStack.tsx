@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { AccountScreen } from '@/screens/account/AccountScreen';
+import { FirmwareDownloadsScreen } from '@/screens/firmware/FirmwareDownloadsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import { ListRoute } from './ListRoute';
@@ -17,6 +18,7 @@ export function SettingsStack(): ReactElement {
     <Stack.Navigator {...createStackProps(LIST_PANES)}>
       <Stack.Screen name="Settings" component={SettingsRoute} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="FirmwareDownloads" component={FirmwareDownloadsScreen} />
     </Stack.Navigator>
   );
 }
