@@ -11,8 +11,9 @@ from snugpoint_server.auth.codes import delete_expired_requests, generate_code, 
 from snugpoint_server.auth.mail import create_code_message
 from snugpoint_server.auth.tokens import revoke_tokens
 from snugpoint_server.errors import OUTAGE_ERRORS
-from snugpoint_server.extensions import db, mail
+from snugpoint_server.extensions import db
 from snugpoint_server.models import AccessToken, SignInRequest
+from snugpoint_server.smtp import send_mail
 
 MIN_PERMANENT_SMTP_STATUS = 500
 
@@ -34,7 +35,7 @@ def send_sign_in_code(request_id: str) -> None:
     code = generate_code(sign_in_request)
     db.session.commit()
     try:
-        mail.send(create_code_message(sign_in_request.email, sign_in_request.language, code))
+        send_mail(create_code_message(sign_in_request.email, sign_in_request.language, code))
     except SMTPRecipientsRefused as error:
         ((smtp_status, _),) = error.recipients.values()
         if smtp_status < MIN_PERMANENT_SMTP_STATUS:
