@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CloneHeader } from '@/components/backup/CloneHeader';
+import { IncompatibilityTag } from '@/components/backup/IncompatibilityTag';
+import { useBackupText } from '@/components/backup/useBackupText';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconTile } from '@/components/common/IconTile';
+import { ListRow } from '@/components/common/ListRow';
+import { Screen } from '@/components/layout/Screen';
+import { ToolSearchList } from '@/components/tool/ToolSearchList';
+import { type Backup, getSourceToolName } from '@/domain/backup';
+import { useReplacementSnapshots } from '@/hooks/useBackups';
+import type { ToolNavigation } from '@/navigation/routes';
+import { useConnectedTool } from '@/stores/useConnectionStore';
+
+export function ReplaceToolScreen(): ReactElement {
+  const { t } = useTranslation('clone');
+  const { navigate } = useNavigation<ToolNavigation>();
+  const query = useReplacementSnapshots(useConnectedTool().info.serial);
+
+  return (
+    <Screen header={<CloneHeader title={t('replace.title')} />}>
+      <ToolSearchList
+        query={query}
+        getSearchText={getSearchText}
+        renderRow={snapshot => <SourceToolRow snapshot={snapshot} />}
+        introduction={
+          <View>
+            <AppText role="heading" variant="heading">
+              {t('replace.question')}
+            </AppText>
+            <AppText color="secondaryText">{t('replace.explanation')}</AppText>
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            icon="swap-horizontal"
+            title={t('replace.emptyTitle')}
+            message={t('replace.emptyMessage')}
+          >
+            <Button label={t('replace.openLibrary')} onPress={() => navigate('LibraryTab')} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+function SourceToolRow({ snapshot }: { snapshot: Backup }): ReactElement {
+  const { t } = useTranslation('clone');
+  const { navigate } = useNavigation<ToolNavigation>();
+  const getBackupText = useBackupText();
+  const psetCount = t('psetCount', { count: snapshot.payload.psets.length });
+  return (
+    <ListRow
+      hasChevron
+      leading={<IconTile icon="screwdriver" tone="violet" />}
+      title={getSourceToolName(snapshot)}
+      subtitle={`${snapshot.model} · ${snapshot.sourceSerial}`}
+      onPress={() => navigate('Restore', { backupId: snapshot.id, isReplacement: true })}
+    >
+      <AppText variant="detail" color="secondaryText">
+        {`${psetCount} · ${getBackupText(snapshot).title}`}
+      </AppText>
+      <IncompatibilityTag backup={snapshot} />
+    </ListRow>
+  );
+}
+
+function getSearchText(snapshot: Backup): string {
+  return `${getSourceToolName(snapshot)} ${snapshot.model} ${snapshot.sourceSerial}`;
+}
