@@ -26,6 +26,7 @@ export default defineConfig({
     // One worker, because each of these tests starts a server on the same ports.
     { name: 'e2e-server', testDir: 'e2e/flows', testMatch: serverSpecs, workers: 1 },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'bench', testDir: 'bench/browser', workers: 1 },
   ],
   webServer: [
     {

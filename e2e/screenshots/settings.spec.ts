@@ -1,23 +1,6 @@
-import type { Route } from '@playwright/test';
-
-import { openSignIn, requestCode, signIn } from '../support/account';
+import { openSignIn, requestCode, signInWithStubs, stubReply } from '../support/account';
 import type { PreviewApp } from '../support/PreviewApp';
 import { captureScreen, captureState } from '../support/screenshots';
-
-const SESSION = { userId: 'user', accessToken: 'token', expiresAt: '2027-02-08T08:15:00Z' };
-
-function stubReply(app: PreviewApp, path: string, reply: Parameters<Route['fulfill']>[0]) {
-  return app.page.route(`/api${path}*`, route => route.fulfill(reply));
-}
-
-/** Stops on the Account screen. */
-async function signInWithStubs(app: PreviewApp) {
-  await stubReply(app, '/auth/request', { status: 204 });
-  await stubReply(app, '/auth/verify', { json: SESSION });
-  await stubReply(app, '/errorcodes', { json: { version: 8, codes: [] } });
-  await stubReply(app, '/firmware', { json: { items: [] } });
-  await signIn(app, async () => '481902');
-}
 
 /** Completes the Socket.IO handshake, then sends one change notice. */
 function stubChangeNotice(app: PreviewApp) {

@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import type { PreviewApp } from './PreviewApp';
 
 export const EMAIL = 'technician@example.com';
@@ -20,3 +22,19 @@ export async function signIn(app: PreviewApp, readCode: () => Promise<string>) {
   await app.fillField('Six-digit code', await readCode());
   await app.waitForText('On this device');
 }
+
+const SESSION = { userId: 'user', accessToken: 'token', expiresAt: '2027-02-08T08:15:00Z' };
+
+export function stubReply(app: PreviewApp, path: string, reply: Parameters<Route['fulfill']>[0]) {
+  return app.page.route(`/api${path}*`, route => route.fulfill(reply));
+}
+
+/** Like `signIn`, but needs no server. */
+export async function signInWithStubs(app: PreviewApp) {
+  await stubReply(app, '/auth/request', { status: 204 });
+  await stubReply(app, '/auth/verify', { json: SESSION });
+  await stubReply(app, '/errorcodes', { json: { version: 8, codes: [] } });
+  await stubReply(app, '/firmware', { json: { items: [] } });
+  await signIn(app, async () => '481902');
+}
+

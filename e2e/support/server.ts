@@ -48,16 +48,19 @@ function getDatabaseUrl() {
 
 /** Provides `server`: a freshly seeded server, worker and SMTP sink. For *.server.spec.ts files. */
 export const test = appTest.extend<{ server: ServerClient }>({
-  async server({ request }, runTest) {
+  async server({ request }, runTest, testInfo) {
+    testInfo.setTimeout(testInfo.timeout + STARTUP_TIMEOUT_MS);
     const runner = spawn('scripts/python.sh', ['../dev/server/run.py', '--reset'], {
       env: { ...process.env, ...SERVER_PORT_VARIABLES, SNUGPOINT_DATABASE_URL: getDatabaseUrl() },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     const runnerExit = once(runner, 'exit');
     try {
+      // Gunicorn accepts a request before it has loaded the app, so the request waits too.
+      const options = { timeout: STARTUP_TIMEOUT_MS };
       const hasStartedOrExited = async () =>
-        runner.exitCode !== null || (await request.get('/api/health')).ok();
-      await expect.poll(hasStartedOrExited, { timeout: STARTUP_TIMEOUT_MS }).toBe(true);
+        runner.exitCode !== null || (await request.get('/api/health', options)).ok();
+      await expect.poll(hasStartedOrExited, options).toBe(true);
       expect(runner.exitCode, 'exit code of the server runner').toBeNull();
       await runTest(new ServerClient(request));
     } finally {

@@ -3,6 +3,9 @@ import { io } from 'socket.io-client';
 
 import type { Cloud } from './cloud';
 
+/** The default of 5 s would drain the battery in a plant that cannot reach the server. */
+const MAX_RECONNECTION_DELAY_MS = 60_000;
+
 /** Reaches the server at `serverUrl` over HTTP and Socket.IO. The URL may have a path prefix. */
 export function createRemoteCloud(serverUrl: string): Cloud {
   const baseUrl = serverUrl.replace(/\/$/, '');
@@ -16,6 +19,7 @@ export function createRemoteCloud(serverUrl: string): Cloud {
         transports: ['websocket'],
         auth: { token: accessToken },
         forceNew: true,
+        reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
       });
       socket.on('catalogue_changed', listener);
       return () => socket.disconnect();
