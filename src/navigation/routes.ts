@@ -6,9 +6,12 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RevisionKey } from '@/domain/analysis/revision';
 import type { HelpTopic } from '@/domain/helpTopic';
 import type { SharedContent } from '@/domain/library/sharedFile';
+import type { Period } from '@/domain/period';
 import type { ResultKey } from '@/domain/result';
+import type { MeasuredQuantity } from '@/domain/results/limits';
 
 interface ToolParams {
   toolSerial: string;
@@ -40,6 +43,8 @@ export type ToolStackParamList = {
   ResultHistory: ToolParams;
   ResultDetail: ToolParams & ResultKey;
   Statistics: ToolParams;
+  PsetStatistics: ToolParams &
+    RevisionKey & { period: Period; initialTab: MeasuredQuantity | 'nok' };
   Logs: ToolParams;
   CalibrationHistory: ToolParams;
   Snapshots: ToolParams;
