@@ -3,12 +3,20 @@ import type { ReactElement } from 'react';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
+import { BackupDetailScreen } from '@/screens/clone/BackupDetailScreen';
+import { CloneScreen } from '@/screens/clone/CloneScreen';
+import { ReplaceToolScreen } from '@/screens/clone/ReplaceToolScreen';
+import { RestoreScreen } from '@/screens/clone/RestoreScreen';
+import { SnapshotsScreen } from '@/screens/clone/SnapshotsScreen';
 import { ConnectScreen } from '@/screens/connect/ConnectScreen';
+import { FactoryResetScreen } from '@/screens/factoryReset/FactoryResetScreen';
 import { FirmwareScreen } from '@/screens/firmware/FirmwareScreen';
 import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
 import { PsetEditorScreen } from '@/screens/psetEditor/PsetEditorScreen';
 import { LoadFromLibraryScreen } from '@/screens/psetList/LoadFromLibraryScreen';
 import { PsetListScreen } from '@/screens/psetList/PsetListScreen';
+import { RecentToolScreen } from '@/screens/recentTools/RecentToolScreen';
+import { RecentToolsScreen } from '@/screens/recentTools/RecentToolsScreen';
 import { LiveResultsScreen } from '@/screens/results/LiveResultsScreen';
 import { ResultDetailScreen } from '@/screens/results/ResultDetailScreen';
 import { ResultHistoryScreen } from '@/screens/results/ResultHistoryScreen';
@@ -41,6 +49,10 @@ export function ToolStack(): ReactElement {
           <Stack.Screen name="PsetEditor" component={PsetEditorScreen} />
           <Stack.Screen name="PsetList" component={PsetListScreen} />
           <Stack.Screen name="LoadFromLibrary" component={LoadFromLibraryScreen} />
+          <Stack.Screen name="Clone" component={CloneScreen} />
+          <Stack.Screen name="ReplaceTool" component={ReplaceToolScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+          <Stack.Screen name="FactoryReset" component={FactoryResetScreen} />
           <Stack.Screen name="GeneralSetup" component={GeneralSetupScreen} />
           <Stack.Screen name="Wifi" component={WifiScreen} />
           <></>
@@ -50,6 +62,10 @@ export function ToolStack(): ReactElement {
         {/* These show stored records. */}
         <Stack.Screen name="ResultHistory" component={ResultHistoryScreen} />
         <Stack.Screen name="ResultDetail" component={ResultDetailScreen} />
+        <Stack.Screen name="RecentTools" component={RecentToolsScreen} />
+        <Stack.Screen name="RecentTool" component={RecentToolScreen} />
+        <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
+        <Stack.Screen name="BackupDetail" component={BackupDetailScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         <></>
       </Stack.Group>

@@ -11,6 +11,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 
 import { DeviceSection } from './components/DeviceSection';
 import { NoDeviceSection } from './components/NoDeviceSection';
+import { RecentToolsSection } from './components/RecentToolsSection';
 import { UnfinishedUpgrades } from './components/UnfinishedUpgrades';
 import { UnsupportedSection } from './components/UnsupportedSection';
 import { UpgradeModeView } from './components/UpgradeModeView';
@@ -51,6 +52,7 @@ export function ConnectScreen(): ReactElement {
         {phase === 'unsupported' && <UnsupportedSection />}
         {phase !== 'unsupported' && !selectedDevice && <NoDeviceSection />}
         {selectedDevice && <DeviceSection selection={selection} />}
+        {selectedDevice && <RecentToolsSection />}
       </ScreenScrollView>
     </Screen>
   );

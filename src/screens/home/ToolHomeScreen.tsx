@@ -12,6 +12,7 @@ import { useConnectionStore } from '@/stores/useConnectionStore';
 import { GAP } from '@/theme/metrics';
 
 import { ActivePsetCard } from './components/ActivePsetCard';
+import { ExternalChangeBanner } from './components/ExternalChangeBanner';
 import { FirmwareBanner } from './components/FirmwareBanner';
 import { HomeTiles } from './components/HomeTiles';
 import { LiveResultsCard } from './components/LiveResultsCard';
@@ -37,6 +38,7 @@ export function ToolHomeScreen(): ReactElement {
         <ToolHero />
         {/* Each notice renders only while it applies. */}
         <LockedToolBanner />
+        <ExternalChangeBanner />
         <FirmwareBanner />
         <ActivePsetCard />
         <View style={styles.cards}>
