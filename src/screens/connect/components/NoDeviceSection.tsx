@@ -11,6 +11,7 @@ import type { ToolNavigation } from '@/navigation/routes';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 
 import { ConnectHero } from './ConnectHero';
+import { RecentToolsSection } from './RecentToolsSection';
 
 export function NoDeviceSection(): ReactElement {
   const { t } = useTranslation('connect');
@@ -34,6 +35,7 @@ export function NoDeviceSection(): ReactElement {
           t('noDevice.wakeTool'),
         ]}
       />
+      <RecentToolsSection />
       <ListCard>
         <ListRow
           hasChevron
