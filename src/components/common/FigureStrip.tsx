@@ -12,6 +12,7 @@ import { Measurement } from './Measurement';
 interface Figure {
   label: string;
   value: string;
+  unit?: string;
   color?: ColorName;
 }
 
@@ -21,13 +22,13 @@ export function FigureStrip({ figures }: { figures: Figure[] }): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.strip}>
-      {figures.map(({ label, value, color }, index) => (
+      {figures.map(({ label, value, unit, color }, index) => (
         <View
           key={label}
           accessible
           style={[styles.figure, isLargeText ? styles.wideFigure : index > 0 && styles.divided]}
         >
-          <Measurement value={value} color={color} align="center" />
+          <Measurement value={value} unit={unit} color={color} align="center" />
           <AppText variant="caption" color="secondaryText" align="center">
             {label}
           </AppText>

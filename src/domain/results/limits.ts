@@ -4,7 +4,7 @@ import type { FailedLimit, Result, ResultLimits, ResultStatus } from '@/domain/r
 export const MEASURED_QUANTITIES = ['torque', 'angle'] as const;
 export type MeasuredQuantity = (typeof MEASURED_QUANTITIES)[number];
 
-interface QuantityLimits {
+export interface QuantityLimits {
   min: number | null;
   target: number | null;
   max: number | null;
