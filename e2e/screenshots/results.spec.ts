@@ -28,10 +28,10 @@ async function runRundown(app: PreviewApp, jointFault?: JointFault) {
   await app.page.evaluate(fault => void preview.scenario.tools[0].runRundown(fault), jointFault);
 }
 
-async function openNewNok(app: PreviewApp, jointFault: JointFault, verdict: RegExp) {
+async function openNewNok(app: PreviewApp, jointFault: JointFault, status: RegExp) {
   await runRundown(app, jointFault);
-  await app.waitForText(verdict);
-  await app.getControl('button', verdict).first().click();
+  await app.waitForText(status);
+  await app.getControl('button', status).first().click();
   await app.waitForText('Tightening curve');
 }
 
@@ -124,19 +124,19 @@ captureState('result-history-loading', async app => {
 
 captureScreen('result-detail', async app => {
   await openLiveResults(app);
-  await openNewNok(app, 'seized_thread', /^NOK · Torque high/);
+  await openNewNok(app, 'seized_thread', /Torque high/);
 });
 
 captureState('result-detail-compared', async app => {
   await openLiveResults(app);
-  await openNewNok(app, 'stripped_thread', /^NOK · Angle high/);
+  await openNewNok(app, 'stripped_thread', /Angle high/);
   await app.getControl('switch', /^Compare/).click();
   await app.waitForText('10 OK curves');
 });
 
 captureState('result-detail-tool-error-by-time', async app => {
   await openUnusedTool(app, 0);
-  await openNewNok(app, 'motor_hot', /^NOK · Tool error/);
+  await openNewNok(app, 'motor_hot', /Tool error/);
   await app.selectRadio('By time');
 });
 
@@ -144,7 +144,7 @@ captureState('result-detail-steps', async app => {
   await openUnusedTool(app, 0, () =>
     preview.scenario.tools[0].configureElsewhere({ activeSlot: 5 }),
   );
-  await openNewNok(app, 'rehit', /^NOK · /);
+  await openNewNok(app, 'rehit', /Torque high/);
   await app.page.getByText('Not reached').last().scrollIntoViewIfNeeded();
 });
 
@@ -152,6 +152,6 @@ captureState('result-detail-curve-overwritten', async app => {
   await openUnusedTool(app, 0);
   await runRundown(app);
   await app.page.evaluate(() => preview.scenario.tools[0].restartCounter());
-  await app.pressButton(/^OK, /);
+  await app.pressButton(/rpm$/);
   await app.waitForText('No longer on the tool');
 });

@@ -7,6 +7,9 @@ export type CurveAxis = (typeof CURVE_AXES)[number];
 const MAX_DRAWN_SAMPLE_COUNT = 300;
 const X_PADDING_SHARE = 0.04;
 const TORQUE_HEADROOM = 1.08;
+/** Context may extend the frame to this multiple of the judged angle, on each side. */
+const MAX_ZOOM_OUT = 4;
+const MIN_LEAD_IN_ANGLE = 30;
 
 /** What a chart draws. Each curve is cropped to `xDomain` and downsampled. */
 export interface CurveView {
@@ -48,12 +51,8 @@ export function createCurveView(
   );
   const torques = drawnCurves.flat().map(sample => sample.torque);
   const maxTorque = Math.max(...torques, result.torque, result.limits.torqueMax ?? 0);
-  const judgedSamples = samples.slice(samples.findIndex(sample => sample.angle >= 0));
-  const judgedSample = findMaxSample(
-    judgedSamples,
-    ({ torque }) => -Math.abs(torque - result.torque),
-  );
-  const originX = axis === 'angle' ? 0 : (judgedSamples[0]?.timeMs ?? 0);
+  const stepSamples = samples.slice(samples.findIndex(sample => sample.angle >= 0));
+  const originX = axis === 'angle' ? 0 : (stepSamples[0]?.timeMs ?? 0);
   const maxX = endX + X_PADDING_SHARE * (endX - startX);
   const [minLimit, maxLimit] =
     axis === 'angle' ? [result.limits.angleMin, result.limits.angleMax] : [];
@@ -66,7 +65,7 @@ export function createCurveView(
     referenceCurves: drawnCurves.slice(1),
     originX,
     windowRange: [Math.max(minLimit ?? originX, startX), Math.min(maxLimit ?? maxX, maxX)],
-    judgedTorqueX: judgedSample[axis],
+    judgedTorqueX: findJudgedSample(result, stepSamples)[axis],
   };
 }
 
@@ -98,17 +97,30 @@ function frameFinalRise(
   lastAngle: number,
 ): [number, number] {
   const { angleMin, angleMax, thresholdTorque } = result.limits;
+  // Without a positive minimum, the maximum is only a guard and can be many turns away.
+  const showsAngleMax =
+    angleMax !== null && ((angleMin ?? 0) > 0 || angleMax <= MAX_ZOOM_OUT * lastAngle);
+  const endAngle = Math.max(lastAngle, result.angle, showsAngleMax ? angleMax : 0);
+
   const peak = findMaxSample(samples, sample => sample.torque);
   const halfPeak = samples.find(sample => sample.torque >= peak.torque / 2) ?? peak;
-  // A maximum without a minimum is only a guard, and can be many turns away.
-  const hasAngleWindow = angleMin !== null && angleMax !== null;
-  const endAngle = Math.max(lastAngle, result.angle, hasAngleWindow ? angleMax : 0);
-  const includesOrigin = hasAngleWindow || thresholdTorque !== null;
-  const riseAngle = includesOrigin ? Math.min(0, halfPeak.angle) : halfPeak.angle;
   // Twice the upper half of the rise reaches back past the seating point.
-  const leadInAngle = Math.max(endAngle - riseAngle, 2 * (peak.angle - halfPeak.angle));
-  const firstAngle = findMaxSample(samples, sample => -sample.angle).angle;
-  return [Math.max(firstAngle, riseAngle - leadInAngle), endAngle];
+  const leadInAngle =
+    halfPeak.angle - Math.max(2 * (peak.angle - halfPeak.angle), MIN_LEAD_IN_ANGLE);
+  const showsOrigin = angleMin !== null || thresholdTorque !== null;
+  const startAngle = showsOrigin ? Math.min(leadInAngle, -endAngle) : leadInAngle;
+  // A thread-forming screw passes half its peak turns before it seats.
+  const minStartAngle = -MAX_ZOOM_OUT * Math.max(endAngle, MIN_LEAD_IN_ANGLE);
+  return [Math.max(startAngle, minStartAngle, samples[0]?.angle ?? 0), endAngle];
+}
+
+/** A tool reports either a step's peak torque or the torque at its final angle. */
+function findJudgedSample(result: Result, stepSamples: CurveSample[]): CurveSample {
+  const candidates = [
+    findMaxSample(stepSamples, sample => sample.torque),
+    findMaxSample(stepSamples, sample => -Math.abs(sample.angle - result.angle)),
+  ];
+  return findMaxSample(candidates, sample => -Math.abs(sample.torque - result.torque));
 }
 
 /** The first of the samples with the highest score. */

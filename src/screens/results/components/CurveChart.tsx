@@ -13,7 +13,8 @@ import { useResultTexts } from '@/hooks/useResultTexts';
 import { CurveLines, LimitWindow, ResultMarker, ThresholdMarker } from './CurveLayers';
 
 const CHART_HEIGHT = 200;
-const TICK_COUNT = 4;
+const TORQUE_TICK_COUNT = 5;
+const X_TICK_SPACING = 70;
 
 interface CurveChartProps {
   result: Result;
@@ -52,18 +53,18 @@ export const CurveChart = memo(function CurveChart({
       height={CHART_HEIGHT}
       xDomain={view.xDomain}
       yDomain={view.torqueDomain}
-      margins={{ left: 28 }}
+      margins={{ left: 28, right: 14 }}
     >
       {plot => (
         <>
           <YAxis
             plot={plot}
-            ticks={unitScale.ticks(TICK_COUNT).map(tick => tick * nmPerUnit)}
+            ticks={unitScale.ticks(TORQUE_TICK_COUNT).map(tick => tick * nmPerUnit)}
             formatTick={torque => formatNumber(torque / nmPerUnit, 0, 2)}
           />
           <XAxis
             plot={plot}
-            ticks={plot.scaleX.ticks(TICK_COUNT)}
+            ticks={plot.scaleX.ticks((plot.right - plot.left) / X_TICK_SPACING)}
             formatTick={axis === 'angle' ? formatAngle : formatSeconds}
           />
           <LimitWindow plot={plot} view={view} result={result} />

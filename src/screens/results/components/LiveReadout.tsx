@@ -1,7 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DotGrid } from '@/components/brand/DotGrid';
 import { AppText } from '@/components/common/AppText';
@@ -20,6 +20,8 @@ import { ResultLimitBar } from './ResultLimitBar';
 
 /** Replaces the status, so that a frozen OK is never taken for the rundown just made. */
 const PAUSED_APPEARANCE = { icon: 'pause', tone: 'warning' } as const;
+/** In a narrower window, the angle and speed move below the torque. */
+const MIN_WIDTH_FOR_ONE_LINE = 350;
 
 interface LiveReadoutProps {
   result: Result;
@@ -77,6 +79,8 @@ function ReadoutFigures({ result, isDimmed }: { result: Result; isDimmed: boolea
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatAngle, formatMeasuredTorque, formatNumber, torqueSymbol } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
   const color = isDimmed ? 'secondaryText' : 'text';
 
   return (
@@ -89,7 +93,7 @@ function ReadoutFigures({ result, isDimmed }: { result: Result; isDimmed: boolea
           {torqueSymbol}
         </AppText>
       </View>
-      <View style={styles.secondaryFigures}>
+      <View style={isNarrow ? styles.figureLine : styles.figureColumn}>
         <Measurement variant="figure" color={color} value={formatAngle(result.angle)} />
         <Measurement color={color} value={formatNumber(result.speedRpm)} unit={t('units.rpm')} />
       </View>
@@ -122,5 +126,11 @@ const useStyles = createStylesHook(palette => ({
   batch: { flex: 1, minWidth: '22%' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   torque: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
-  secondaryFigures: { flexGrow: 1, alignItems: 'flex-end' },
+  figureLine: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  figureColumn: { flexGrow: 1, alignItems: 'flex-end' },
 }));

@@ -33,7 +33,7 @@ export const ResultRow = memo(function ResultRow({
   const { t } = useTranslation('results');
   const navigation = useNavigation<ToolNavigation>();
   const formatters = useFormatters();
-  const { formatDayAndTime, summarizeResult } = useResultTexts();
+  const { formatDayAndTime } = useResultTexts();
   const { counterEpoch, cycleNumber, at } = result;
   const details = t('rowDetails', {
     time: showsDay ? formatDayAndTime(at) : formatters.formatTimeWithSeconds(at),
@@ -44,7 +44,6 @@ export const ResultRow = memo(function ResultRow({
   return (
     <ListCardItem isFirst={isFirst} isLast={isLast}>
       <Touchable
-        aria-label={`${summarizeResult(result)}, ${details}`}
         onPress={() =>
           navigation.navigate('ResultDetail', { toolSerial, counterEpoch, cycleNumber })
         }

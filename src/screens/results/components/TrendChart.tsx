@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import type { Outcome } from '@/domain/result';
@@ -11,7 +11,7 @@ import { createStylesHook, usePalette } from '@/theme/usePalette';
 // The chart's values count sections. The two middle ones are the limit band, so that the band
 // keeps its size and position whatever the results are.
 const SECTION_COUNT = 4;
-const SECTION_HEIGHT = 28;
+const SECTION_HEIGHT = 30;
 const BAND_RANGE = [1, 3];
 /** A far outlier is drawn this many sections from the chart's edge. */
 const OUTLIER_INSET = 0.25;
@@ -43,9 +43,11 @@ export function TrendChart({ points, min, max, formatLimit }: TrendChartProps): 
 
   return (
     <View aria-hidden onLayout={onLayout} style={styles.chart}>
+      <View style={styles.band} />
       {width > 0 && (
         <LineChart
           disableScroll
+          animationDuration={0}
           data={data}
           width={plotWidth}
           height={SECTION_COUNT * SECTION_HEIGHT}
@@ -57,9 +59,8 @@ export function TrendChart({ points, min, max, formatLimit }: TrendChartProps): 
           color={palette.text}
           thickness={1.75}
           dataPointsRadius={4}
-          sectionColors={[palette.surface, palette.okTint, palette.okTint, palette.surface]}
           rulesColor={palette.strongBorder}
-          rulesConfigArray={[{ rulesThickness: 0 }, {}, { dashWidth: 1 }, {}]}
+          rulesConfigArray={[{}, { dashWidth: 1 }, {}, { rulesColor: palette.surface }]}
           dashGap={3}
           xAxisThickness={0}
           xAxisLabelsHeight={0}
@@ -76,5 +77,11 @@ export function TrendChart({ points, min, max, formatLimit }: TrendChartProps): 
 
 const useStyles = createStylesHook(palette => ({
   chart: { height: SECTION_COUNT * SECTION_HEIGHT, marginVertical: -10, pointerEvents: 'none' },
+  band: {
+    ...StyleSheet.absoluteFill,
+    left: AXIS_WIDTH,
+    marginVertical: SECTION_HEIGHT,
+    backgroundColor: palette.okTint,
+  },
   label: { ...TEXT_VARIANTS.chartLabel, color: palette.secondaryText },
 }));
