@@ -20,6 +20,7 @@ const platform = { ...nativePlatform, usbSerial: scenario.usb, incomingFiles: at
 const panel = (
   <DevPanel scenario={scenario}>
     <LastMailSection mailSinkUrl="http://localhost:5172" />
+    <FirmwareSection attachments={attachments} />
   </DevPanel>
 );
 

@@ -2,6 +2,7 @@ import type { NetworkMonitor } from '@/platform/device';
 import type { Platform } from '@/platform/platform';
 import { createRemoteCloud } from '@/platform/remoteCloud';
 import type { UsbSerial } from '@/platform/usbSerial';
+import { SampleAttachments } from '@dev/firmware/SampleAttachments';
 import type { MemoryFileStore } from '@dev/platform/MemoryFileStore';
 import { createMemoryZipArchiver } from '@dev/platform/memoryZipArchiver';
 import type { SqlJsDatabase } from '@dev/platform/SqlJsDatabase';
@@ -25,6 +26,7 @@ import type { PreviewStorage } from './PreviewStorage';
 export interface PreviewPlatform extends Platform {
   database: SqlJsDatabase;
   fileStore: MemoryFileStore;
+  incomingFiles: SampleAttachments;
 }
 
 const networkMonitor: NetworkMonitor = {
@@ -52,7 +54,7 @@ export async function createPreviewPlatform(
     fileStore,
     fileDownloader: createFileDownloader(fileStore),
     filePicker: createFilePicker(fileStore),
-    incomingFiles: createIncomingFiles(fileStore),
+    incomingFiles: new SampleAttachments(createIncomingFiles(fileStore), fileStore),
     zipArchiver: createMemoryZipArchiver(fileStore),
     shareSheet: createShareSheet(fileStore),
     datePicker,

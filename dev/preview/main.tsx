@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '@/App';
 import { LastMailSection } from '@dev/cloud/LastMailSection';
+import { FirmwareSection } from '@dev/firmware/FirmwareSection';
 import { DevPanel } from '@dev/panel/DevPanel';
 import { DevShell } from '@dev/panel/DevShell';
 import { createScenario, type Scenario } from '@dev/simulator/scenarios';
@@ -34,6 +35,7 @@ globalThis.preview = { scenario, platform, storage };
 const panel = (
   <DevPanel scenario={scenario}>
     <LastMailSection mailSinkUrl="/mail" />
+    <FirmwareSection attachments={platform.incomingFiles} />
   </DevPanel>
 );
 const app = <App platform={platform} />;
