@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ScreenList } from '@/components/layout/ScreenList';
+import { RecordingNotice } from '@/components/result/RecordingNotice';
+import { ResultRow } from '@/components/result/ResultRow';
 import { formatResultKey, type Result } from '@/domain/result';
 import { findToolPset } from '@/domain/tool';
 import { useConnectedTool } from '@/stores/useConnectionStore';
@@ -15,9 +17,7 @@ import { LivePlaceholder } from './components/LivePlaceholder';
 import { LiveReadout } from './components/LiveReadout';
 import { LiveResultsLayout } from './components/LiveResultsLayout';
 import { PausedBanner } from './components/PausedBanner';
-import { RecordingNotice } from './components/RecordingNotice';
 import { ResultExportButton } from './components/ResultExportButton';
-import { ResultRow } from './components/ResultRow';
 import { TrendCard } from './components/TrendCard';
 import { useLiveMonitoring } from './useLiveMonitoring';
 

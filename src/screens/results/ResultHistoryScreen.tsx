@@ -3,23 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { ErrorState } from '@/components/common/ErrorState';
-import { QueryContent } from '@/components/common/QueryContent';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { ScreenList } from '@/components/layout/ScreenList';
-import { formatResultKey, type Outcome } from '@/domain/result';
+import { HistoryList } from '@/components/result/HistoryList';
+import { RecordingNotice } from '@/components/result/RecordingNotice';
+import { LossRecordBanner } from '@/components/result/ResultLossBanners';
+import type { Outcome } from '@/domain/result';
 import { useResultHistory } from '@/hooks/useResults';
 import { useToolRecord } from '@/hooks/useTools';
 import type { ToolScreenProps } from '@/navigation/routes';
 import { useToolIfConnected } from '@/stores/useConnectionStore';
 
-import { HistoryItem } from './components/HistoryItem';
-import { RecordingNotice } from './components/RecordingNotice';
 import { ResultExportButton } from './components/ResultExportButton';
-import { LossRecordBanner } from './components/ResultLossBanners';
 
 export function ResultHistoryScreen({ route }: ToolScreenProps<'ResultHistory'>): ReactElement {
   const { toolSerial } = route.params;
@@ -46,18 +43,10 @@ export function ResultHistoryScreen({ route }: ToolScreenProps<'ResultHistory'>)
         </ActionBar>
       }
     >
-      <ScreenList
-        data={results}
-        keyExtractor={formatResultKey}
-        renderItem={({ item, index }) => (
-          <HistoryItem
-            toolSerial={toolSerial}
-            result={item}
-            newerResult={results[index - 1]}
-            olderResult={results[index + 1]}
-          />
-        )}
-        onEndReached={() => history.hasNextPage && history.fetchNextPage()}
+      <HistoryList
+        toolSerial={toolSerial}
+        history={history}
+        emptyState={emptyState}
         header={
           <>
             <SegmentedControl<Outcome | undefined>
@@ -73,12 +62,6 @@ export function ResultHistoryScreen({ route }: ToolScreenProps<'ResultHistory'>)
             <LossRecordBanner toolSerial={toolSerial} />
             {isConnected && <RecordingNotice />}
           </>
-        }
-        ListEmptyComponent={<QueryContent query={history}>{() => emptyState}</QueryContent>}
-        ListFooterComponent={
-          history.error && results.length > 0 ? (
-            <ErrorState error={history.error} onRetry={history.refetch} />
-          ) : undefined
         }
       />
     </Screen>

@@ -3,12 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
+import { NewLossBanner } from '@/components/result/ResultLossBanners';
 import { LockedToolBanner } from '@/components/tool/LockedToolBanner';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import type { ToolNavigation } from '@/navigation/routes';
 import { useConnectedTool } from '@/stores/useConnectionStore';
-
-import { NewLossBanner } from './ResultLossBanners';
 
 /** Each notice renders only while it applies. */
 export const LiveNotices = memo(function LiveNotices(): ReactElement {
