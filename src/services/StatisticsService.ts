@@ -6,7 +6,7 @@ import {
   listTotals,
   readSample,
 } from '@/database/statisticsRepository';
-import { findFailingPsets, type Finding } from '@/domain/analysis/findings';
+import { findFailingPsets, type Finding, FINDING_PERIOD } from '@/domain/analysis/findings';
 import { getRevisionKey, getRevisionLimits, type Revision } from '@/domain/analysis/revision';
 import { analyzeSample, type SampleAnalysis } from '@/domain/analysis/sampleAnalysis';
 import {
@@ -19,7 +19,7 @@ import {
 import type { CsvCell } from '@/domain/csv';
 import { createFileName } from '@/domain/fileName';
 import { getPeriodBounds, listLastDays, type Period, type PeriodBounds } from '@/domain/period';
-import { MEASURED_QUANTITIES, type MeasuredQuantity } from '@/domain/results/limits';
+import type { MeasuredQuantity } from '@/domain/results/limits';
 
 import type { ServiceContext } from './ServiceContext';
 
@@ -55,10 +55,11 @@ export interface RevisionAnalysis {
   calibrationTimes: number[];
 }
 
-export interface SummaryRow extends RevisionAnalysis {
+export type SummaryRequest = Pick<PeriodOverview, 'scope' | 'revisions'>;
+
+interface SummaryRow extends Record<MeasuredQuantity, RevisionAnalysis> {
   scope: StatisticsScope;
   revision: RevisionOutcomes;
-  quantity: MeasuredQuantity;
 }
 
 export interface SummaryCsvColumn {
@@ -90,10 +91,9 @@ export class StatisticsService {
     });
   }
 
-  /** Always examines the last 30 days, whichever period a screen shows. */
   async loadHealth(toolSerial: string): Promise<ToolHealth> {
     const { database } = this.context;
-    const bounds = getPeriodBounds('last30Days', Date.now());
+    const bounds = getPeriodBounds(FINDING_PERIOD, Date.now());
     const days = await listDayTotals(database, toolSerial, listLastDays(bounds, Infinity));
     const revisions = await listRevisions(database, toolSerial, bounds);
     return {
@@ -118,9 +118,9 @@ export class StatisticsService {
     };
   }
 
-  /** Shares a CSV file with one row for each revision and quantity. */
+  /** Shares a CSV file with one row for each revision. */
   exportSummary(
-    { scope, revisions }: Pick<PeriodOverview, 'scope' | 'revisions'>,
+    { scope, revisions }: SummaryRequest,
     fileTitle: string,
     columns: SummaryCsvColumn[],
   ): Promise<void> {
@@ -128,11 +128,10 @@ export class StatisticsService {
     const header = columns.map(column => column.header);
     return this.context.exportService.shareCsv(fileName, header, async appendRows => {
       for (const revision of revisions) {
-        for (const quantity of MEASURED_QUANTITIES) {
-          const analysis = await this.analyzeRevision(scope, revision, quantity);
-          const row = { scope, revision, quantity, ...analysis };
-          await appendRows([columns.map(column => column.getCell(row))]);
-        }
+        const torque = await this.analyzeRevision(scope, revision, 'torque');
+        const angle = await this.analyzeRevision(scope, revision, 'angle');
+        const row = { scope, revision, torque, angle };
+        await appendRows([columns.map(column => column.getCell(row))]);
       }
     });
   }

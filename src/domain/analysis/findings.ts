@@ -13,6 +13,8 @@ import {
   type ResultTotal,
 } from './totals';
 
+/** The days that are examined, whichever period a screen shows. */
+export const FINDING_PERIOD = 'last30Days';
 const RECENT_DAY_COUNT = 7;
 const RECENT_CYCLE_COUNT = 200;
 const MIN_NOK_COUNT = 5;
@@ -21,20 +23,20 @@ const BASELINE_OK_COUNT = 30;
 /** A mean has shifted once it has covered this share of its distance to the limit. */
 const MIN_SHIFT_SHARE = 0.25;
 
-/** A tool error has no limit. Its evidence opens on torque. */
 const FAILED_LIMITS = {
   nok_torque_high: { quantity: 'torque', limitName: 'max' },
   nok_torque_low: { quantity: 'torque', limitName: 'min' },
   nok_angle_high: { quantity: 'angle', limitName: 'max' },
   nok_angle_low: { quantity: 'angle', limitName: 'min' },
-  error: { quantity: 'torque', limitName: null },
+  error: { quantity: null, limitName: null },
 } as const;
 
 /** Its `nokCount` fields count only the results with `status`. */
 export interface Finding {
   revision: Revision;
   status: NokStatus;
-  quantity: MeasuredQuantity;
+  /** Null for a tool error. */
+  quantity: MeasuredQuantity | null;
   /** The local midnight that starts the first affected day. */
   onsetAt: number;
   sinceOnset: OutcomeCounts;
@@ -78,7 +80,6 @@ function createFinding(
   days: DayTotals[],
 ): Finding {
   const { quantity, limitName } = FAILED_LIMITS[status];
-  const limit = limitName && getRevisionLimits(revision, quantity)[limitName];
 
   function splitDays(onsetAt: number): [before: ResultTotal[], since: ResultTotal[]] {
     return [
@@ -94,7 +95,8 @@ function createFinding(
   }
 
   // The shift has priority: a joint can change a day or two before it causes the first NOK.
-  const shiftOnsetAt = limit === null ? null : findShiftOnset(days, quantity, limit);
+  const shiftOnsetAt =
+    quantity && findShiftOnset(days, quantity, getRevisionLimits(revision, quantity)[limitName]);
   const knownOnsetAt = [shiftOnsetAt, findNokOnset(days, status, nokRate)]
     .filter(candidateAt => candidateAt !== null)
     .find(isHealthyBefore);
@@ -108,7 +110,7 @@ function createFinding(
     sinceOnset: countFailures(since, status),
     beforeOnset: knownOnsetAt === undefined ? null : countFailures(before, status),
     meanShift:
-      knownOnsetAt === shiftOnsetAt
+      quantity && knownOnsetAt === shiftOnsetAt
         ? { previous: computeOkMean(before, quantity), next: computeOkMean(since, quantity) }
         : null,
   };
@@ -125,8 +127,11 @@ function findNokOnset(days: DayTotals[], status: NokStatus, nokRate: number): nu
 function findShiftOnset(
   days: DayTotals[],
   quantity: MeasuredQuantity,
-  limit: number,
+  limit: number | null,
 ): number | null {
+  if (limit === null) {
+    return null;
+  }
   const okDays = days
     .map(({ startAt, totals }) => ({ startAt, totals: filterByStatus(totals, 'ok') }))
     .filter(day => day.totals.length > 0);

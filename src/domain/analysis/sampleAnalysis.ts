@@ -12,6 +12,7 @@ import {
 import { type ControlChart, createControlChart } from './controlChart';
 import { createHistogram, type Histogram, type ValueRange } from './histogram';
 
+export const CAPABILITY_INDEX_NAMES = ['cp', 'cpk', 'pp', 'ppk'] as const;
 export const MIN_CONTROL_CHART_COUNT = 20;
 export const MIN_CAPABILITY_COUNT = 30;
 /** Below this many values, the capability indices are preliminary. */
@@ -20,6 +21,7 @@ export const MIN_CAPABLE_INDEX = 1.33;
 export const INDEX_FRACTION_DIGITS = 2;
 const MIN_MARGINAL_INDEX = 1;
 const TYPICAL_RANGE_SIGMAS = 4;
+const CHART_PADDING_SHARE = 0.06;
 
 /** The tool reports torque in 0.01 N·m and angle in whole degrees. */
 const RESOLUTIONS: Record<MeasuredQuantity, number> = { torque: 0.01, angle: 1 };
@@ -89,6 +91,14 @@ export function judgeCapability(capability: Capability | null, limits: QuantityL
     return ppk >= MIN_CAPABLE_INDEX ? 'capable' : 'unstable';
   }
   return Math.min(cpk, ppk) >= MIN_MARGINAL_INDEX ? 'marginal' : 'notCapable';
+}
+
+/** The value range of a control chart's axis, which is never empty. */
+export function frameControlChart(sample: SampleAnalysis, chart: ControlChart): ValueRange {
+  const low = Math.min(sample.typicalRange[0], chart.lowerControlLimit);
+  const high = Math.max(sample.typicalRange[1], chart.upperControlLimit);
+  const padding = Math.max(CHART_PADDING_SHARE * (high - low), RESOLUTIONS[sample.quantity]);
+  return [low - padding, high + padding];
 }
 
 function findTypicalRange(values: number[], mean: number, standardDeviation: number): ValueRange {

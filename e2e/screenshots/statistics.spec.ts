@@ -1,0 +1,86 @@
+import type { PreviewApp } from '../support/PreviewApp';
+import { captureScreen, captureState } from '../support/screenshots';
+import { openStatistics } from '../support/statistics';
+
+async function openUnusedTool(app: PreviewApp, injectFault = () => {}) {
+  await app.openApp({ scenario: 'fresh-install' });
+  await app.page.evaluate(() => void preview.scenario.usb.attachTool(preview.scenario.tools[0]));
+  await app.connectTool();
+  await app.waitForText('No cycles today');
+  await app.page.evaluate(injectFault);
+  await app.pressButton(/^Statistics/);
+}
+
+function runRundowns(app: PreviewApp, rundownCount: number) {
+  return app.page.evaluate(count => {
+    for (let index = 0; index < count; index++) {
+      preview.scenario.tools[0].runRundown();
+    }
+  }, rundownCount);
+}
+
+async function scrollToHeading(app: PreviewApp, name: string) {
+  await app.getControl('heading', name).evaluate(heading => heading.scrollIntoView());
+}
+
+captureScreen('statistics', openStatistics);
+
+captureScreen('statistics-usage', async app => {
+  await openStatistics(app);
+  await scrollToHeading(app, 'Service');
+});
+
+captureScreen('statistics-evidence', async app => {
+  await openStatistics(app);
+  await app.pressButton(/See the evidence/);
+  await app.waitForText('Angle control chart');
+});
+
+captureState('statistics-nok-rundowns', async app => {
+  await openStatistics(app);
+  await app.pressButton(/See the evidence/);
+  await app.selectRadio('NOKs');
+});
+
+captureState('statistics-30-days', async app => {
+  await openStatistics(app);
+  await app.selectRadio('30 days');
+  await app.selectRadio('Angle');
+  await scrollToHeading(app, 'Angle control chart');
+});
+
+captureState('statistics-pset-sheet', async app => {
+  await openStatistics(app);
+  await app.pressButton('Pset 3 · Hinge M8');
+});
+
+captureState('statistics-record-service', async app => {
+  await openStatistics(app);
+  await app.pressButton('Record service');
+});
+
+captureState('statistics-empty', openUnusedTool);
+
+captureState('statistics-too-little-data', async app => {
+  await openUnusedTool(app);
+  await runRundowns(app, 8);
+  await app.waitForText('0 NOK of 8');
+});
+
+captureState('statistics-preliminary', async app => {
+  await openUnusedTool(app);
+  await runRundowns(app, 45);
+  await app.waitForText('0 NOK of 45');
+});
+
+captureState('statistics-loading', app =>
+  openUnusedTool(app, () => {
+    preview.platform.database.faults.stallingPattern = /result_totals/;
+  }),
+);
+
+captureState('statistics-error', app =>
+  openUnusedTool(app, () => {
+    preview.platform.database.faults.failingPattern = /result_totals/;
+  }),
+);

@@ -1,0 +1,71 @@
+// A screen that is covered by another unsubscribes, so new rundowns do not run its queries again.
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { getRevisionKey, type Revision } from '@/domain/analysis/revision';
+import type { Period } from '@/domain/period';
+import type { MeasuredQuantity } from '@/domain/results/limits';
+import { createStatisticsCsvColumns } from '@/i18n/statisticsCsvColumns';
+import type {
+  PeriodOverview,
+  RevisionAnalysis,
+  StatisticsScope,
+  SummaryRequest,
+  ToolHealth,
+} from '@/services/StatisticsService';
+
+import { type Action, useAction } from './useAction';
+import { useFormatters } from './useFormatters';
+import { useIsWideLayout } from './useIsWideLayout';
+import { useServices } from './useServices';
+
+export function usePeriodOverview(
+  toolSerial: string,
+  period: Period,
+): UseQueryResult<PeriodOverview> {
+  const { statisticsService } = useServices();
+  return useQuery({
+    queryKey: ['results', 'overview', toolSerial, period],
+    queryFn: () => statisticsService.loadOverview(toolSerial, period),
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useToolHealth(toolSerial: string): UseQueryResult<ToolHealth> {
+  const { statisticsService } = useServices();
+  const isFocused = useIsFocused();
+  // In a wide window, Tool Home stays visible beside the focused screen.
+  const isWideLayout = useIsWideLayout();
+  return useQuery({
+    queryKey: ['results', 'health', toolSerial],
+    queryFn: () => statisticsService.loadHealth(toolSerial),
+    subscribed: isFocused || isWideLayout,
+  });
+}
+
+export function useRevisionAnalysis(
+  scope: StatisticsScope,
+  revision: Revision,
+  quantity: MeasuredQuantity,
+): UseQueryResult<RevisionAnalysis> {
+  const { statisticsService } = useServices();
+  return useQuery({
+    queryKey: ['results', 'analysis', scope, getRevisionKey(revision), revision.limits, quantity],
+    queryFn: () => statisticsService.analyzeRevision(scope, revision, quantity),
+    subscribed: useIsFocused(),
+    // Comparing the data with its previous version would visit the time of every rundown.
+    structuralSharing: false,
+  });
+}
+
+/** Shares the figures of Pset revisions as CSV, in the user's language and units. */
+export function useSummaryExport(): Action<SummaryRequest> {
+  const { statisticsService } = useServices();
+  const { t } = useTranslation(['statistics', 'results', 'common']);
+  const { torqueUnit } = useFormatters();
+  return useAction((request: SummaryRequest) =>
+    statisticsService.exportSummary(request, t('title'), createStatisticsCsvColumns(t, torqueUnit)),
+  );
+}
