@@ -22,6 +22,8 @@ import { ResultDetailScreen } from '@/screens/results/ResultDetailScreen';
 import { ResultHistoryScreen } from '@/screens/results/ResultHistoryScreen';
 import { GeneralSetupScreen } from '@/screens/setup/GeneralSetupScreen';
 import { WifiScreen } from '@/screens/setup/WifiScreen';
+import { PsetStatisticsScreen } from '@/screens/statistics/PsetStatisticsScreen';
+import { StatisticsScreen } from '@/screens/statistics/StatisticsScreen';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 
 import type { ToolStackParamList } from './routes';
@@ -66,6 +68,8 @@ export function ToolStack(): ReactElement {
         <Stack.Screen name="RecentTool" component={RecentToolScreen} />
         <Stack.Screen name="Snapshots" component={SnapshotsScreen} />
         <Stack.Screen name="BackupDetail" component={BackupDetailScreen} />
+        <Stack.Screen name="Statistics" component={StatisticsScreen} />
+        <Stack.Screen name="PsetStatistics" component={PsetStatisticsScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         <></>
       </Stack.Group>

@@ -17,6 +17,7 @@ import { FirmwareBanner } from './components/FirmwareBanner';
 import { HomeTiles } from './components/HomeTiles';
 import { LiveResultsCard } from './components/LiveResultsCard';
 import { PsetsCard } from './components/PsetsCard';
+import { StatisticsCard } from './components/StatisticsCard';
 import { ToolHero } from './components/ToolHero';
 
 export function ToolHomeScreen(): ReactElement {
@@ -45,6 +46,7 @@ export function ToolHomeScreen(): ReactElement {
           {/* Two to a line. */}
           <LiveResultsCard />
           <PsetsCard />
+          <StatisticsCard />
         </View>
         <HomeTiles />
       </ScreenScrollView>
