@@ -1,8 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
-import { Buffer } from 'buffer';
-import stringifyCanonically from 'fast-json-stable-stringify';
-
+import { hashCanonicalJson } from './canonicalHash';
 import type { ToolConfiguration } from './configuration';
 import type { SlottedPset } from './pset';
 import { type PsetIssue, validatePset } from './psetValidation';
@@ -55,7 +51,7 @@ export function createBackup<Name extends string | null>(
   { model, family, firmwareVersion, sourceSerial, createdAt, payload }: BackupContent,
 ): Backup & { name: Name } {
   const content = { model, family, firmwareVersion, sourceSerial, createdAt, payload };
-  return { id, name, ...content, sha256: hashPayload(payload) };
+  return { id, name, ...content, sha256: hashCanonicalJson(payload) };
 }
 
 /** The name that the source tool had, or its model if it had none. */
@@ -66,7 +62,7 @@ export function getSourceToolName({ payload, model }: BackupContent): string {
 /** Why `backup` cannot be restored on the tool, or null if it can. Values are never clamped. */
 export function findBackupIncompatibility(
   backup: BackupContent,
-  { family, firmwareVersion, ranges }: ToolInfo,
+  { family, firmwareVersion, ranges }: Pick<ToolInfo, 'family' | 'firmwareVersion' | 'ranges'>,
 ): BackupIncompatibility | null {
   if (backup.family !== family) {
     return { reason: 'family' };
@@ -78,8 +74,4 @@ export function findBackupIncompatibility(
     .map(({ slot, pset }) => ({ slot, pset, issues: validatePset(pset, ranges).errors }))
     .filter(({ issues }) => issues.length > 0);
   return failingSlots.length > 0 ? { reason: 'ranges', failingSlots } : null;
-}
-
-function hashPayload(payload: ToolConfiguration): string {
-  return bytesToHex(sha256(Buffer.from(stringifyCanonically(payload))));
 }

@@ -9,7 +9,8 @@ import { useServices } from '@/hooks/useServices';
 import type { ToolNavigation } from '@/navigation/routes';
 import { useToolIfConnected } from '@/stores/useConnectionStore';
 
-type CommandName = 'startRestore' | 'saveToLibrary' | 'renameBackup' | 'deleteBackup';
+type CommandName =
+  'startRestore' | 'saveToLibrary' | 'shareBackup' | 'renameBackup' | 'deleteBackup';
 
 /** What a backup's menu does. Run each command in `useAction`. */
 export function useBackupCommands(
@@ -18,7 +19,7 @@ export function useBackupCommands(
 ): Record<CommandName, () => Promise<void>> {
   const { t } = useTranslation(['clone', 'common']);
   const navigation = useNavigation<ToolNavigation>();
-  const { backupService, restoreService } = useServices();
+  const { backupService, restoreService, sharedFileService } = useServices();
   const { confirmAction, promptText, showToast } = useOverlay();
   const { formatDate } = useFormatters();
   const tool = useToolIfConnected();
@@ -51,6 +52,8 @@ export function useBackupCommands(
         showToast(t('backup.saved', { name: savedBackup.name }));
       }
     },
+
+    shareBackup: () => sharedFileService.shareBackup(backup),
 
     async renameBackup() {
       const name = await promptName(t('menu.renameTitle'), t('common:rename'));

@@ -46,6 +46,12 @@ export function useBackupMenu(backup: Backup, onDeleted?: () => void): BackupMen
     return [
       restoreItem,
       {
+        label: t('common:share'),
+        icon: 'share-variant-outline',
+        tone: 'info',
+        onPress: () => run(commands.shareBackup),
+      },
+      {
         label: t('common:rename'),
         icon: 'form-textbox',
         onPress: () => run(commands.renameBackup),

@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { isResetWord, RESET_WORD } from '@/domain/clone/resetWord';
+import { getToolName } from '@/domain/tool';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import type { ToolScreenProps } from '@/navigation/routes';
@@ -29,7 +30,7 @@ export function FactoryResetScreen({ navigation }: ToolScreenProps<'FactoryReset
   const [typedWord, setTypedWord] = useState('');
   const [submitCount, setSubmitCount] = useState(0);
   const isConfirmed = isResetWord(typedWord);
-  const backupName = t('reset.backupName');
+  const backupName = t('reset.backupName', { toolName: getToolName(tool) });
 
   const reset = useAction(async () => {
     await factoryResetService.resetTool(tool, isBackupRequested ? backupName : null);
