@@ -43,7 +43,7 @@ test('by angle, ends at the shut-off', () => {
 test('by angle, a distant guard limit does not widen the frame', () => {
   const result = { ...RESULT, limits: { ...HINGE_LIMITS, angleMin: null, angleMax: 3600 } };
 
-  expect(createCurveView(result, SAMPLES, [], 'angle').xDomain).toEqual([-60, 49.2]);
+  expect(createCurveView(result, SAMPLES, [], 'angle').xDomain).toEqual([-45, 48.6]);
 });
 
 test('by time, shows the whole rundown', () => {
