@@ -1,9 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AuditDetail } from '@/domain/audit';
+import { createI18n } from '@/i18n/createI18n';
 import type { FakePhone } from '@test/fakes/FakePhone';
 import { AUDIT_DETAILS, type EntryOptions, storeAuditEntries } from '@test/fixtures/audit';
-import { pressButton, renderConnectedApp, runExternalEvent, selectRadio } from '@test/support/app';
+import {
+  advanceTime,
+  pressButton,
+  renderConnectedApp,
+  restartApp,
+  runExternalEvent,
+  selectRadio,
+} from '@test/support/app';
 
 async function openAuditLog(
   entries: EntryOptions[],
@@ -59,6 +67,27 @@ describe('wording', () => {
     expect(
       getTexts(/(written|cleared|set active|synced|recorded|restored|done)$|ed (to|after) /),
     ).toEqual([]);
+  });
+
+  test('a failed entry gives its reason', async () => {
+    await openAuditLog([{ failureCode: 'read_back_mismatch' }]);
+
+    expect(screen.getByText('The tool stored different values')).toBeVisible();
+  });
+
+  test('a restore groups its changes by setup, slot list and edited Pset', async () => {
+    await openAuditLog([{ detail: AUDIT_DETAILS.restore }]);
+
+    expect(getTexts(/^(General Setup|Buzzer|Psets|Pset \d|Active Pset|Torque \w+)$/)).toEqual([
+      'General Setup',
+      'Buzzer',
+      'Psets',
+      'Active Pset',
+      'Pset 1',
+      'Pset 2',
+      'Torque target',
+      'Torque max',
+    ]);
   });
 
   test('a downgrade is not called an upgrade', async () => {
@@ -125,6 +154,17 @@ describe('list', () => {
     ]);
   });
 
+  test('opens with nothing plugged in', async () => {
+    const { phone, tool } = await renderConnectedApp();
+    await storeAuditEntries(phone.database, [{}]);
+    await runExternalEvent(() => phone.usb.detachTool(tool));
+
+    await pressButton(/Door line 3/);
+    await pressButton(/Audit Log/);
+
+    expect(screen.getByText('Pset 3 written')).toBeVisible();
+  });
+
   test('a tap expands an older entry', async () => {
     await openAuditLog([{ detail: AUDIT_DETAILS.write_setup }, {}]);
 
@@ -144,7 +184,8 @@ describe('list', () => {
   test('counts the entries beyond the first page', async () => {
     await openAuditLog(Array.from({ length: 60 }, () => ({})));
 
-    await runExternalEvent(() => undefined);
+    await advanceTime(50);
+
     expect(screen.getByText('60 entries')).toBeVisible();
   });
 
@@ -234,6 +275,19 @@ describe('export', () => {
     const [, ...lines] = await exportLines(await openAuditLog(entries));
 
     expect(lines.map(line => parseInt(line))).toEqual(entries.map((_, index) => 450 - index));
+  });
+
+  test('has semicolons and decimal commas in German', async () => {
+    const phone = await openAuditLog([{}]);
+    const { t } = createI18n({ language: 'de', languageTag: 'de-DE' });
+    phone.languageTags = ['de-DE'];
+    await restartApp(phone);
+    await pressButton(t('connect:connect'));
+    await pressButton(t('home:tiles.audit'));
+
+    await pressButton(t('exportCsv'));
+
+    expect(phone.sharedFiles[0]?.text).toContain(';12,0;13,5;N·m');
   });
 
   test('escapes a technician name that is a formula', async () => {

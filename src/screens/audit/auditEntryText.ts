@@ -25,17 +25,20 @@ export function formatEntryTitle(
   return t(`titles.${getTitleKey(detail)}.${result}`, getTitleValues(formatters, detail));
 }
 
-/** Why the entry failed, as far as its status does not already say it. */
-export function formatFailureReason(
+/** How far a firmware transfer got before it broke off: "unplugged at 62%". */
+export function formatTransferFailure(
   t: Translate,
-  formatters: Formatters,
+  { formatPercent }: Formatters,
   { detail, failureCode }: AuditEntry,
 ): string | null {
-  if (detail.kind === 'upgrade' && isTransferFailure(failureCode)) {
-    const percent = formatters.formatPercent(detail.sentPercent / 100);
-    return t(`transferFailures.${failureCode}`, { percent });
-  }
-  return failureCode === null || failureCode === 'not_confirmed'
+  return detail.kind === 'upgrade' && isInterruption(failureCode)
+    ? t(`transferFailures.${failureCode}`, { percent: formatPercent(detail.sentPercent / 100) })
+    : null;
+}
+
+/** Null for an interruption, which the entry's status or its transfer failure explains. */
+export function formatFailureReason(t: Translate, { failureCode }: AuditEntry): string | null {
+  return failureCode === null || isInterruption(failureCode)
     ? null
     : t(`failures:${failureCode}.title`);
 }
@@ -84,7 +87,7 @@ function getTitleValues(formatters: Formatters, detail: AuditDetail): Record<str
   }
 }
 
-function isTransferFailure(
+function isInterruption(
   failureCode: AppErrorCode | null,
 ): failureCode is 'upgrade_interrupted' | 'upgrade_stalled' | 'not_confirmed' {
   return (

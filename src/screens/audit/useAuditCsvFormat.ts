@@ -5,7 +5,12 @@ import type { CsvCell } from '@/domain/csv';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { AuditCsvFormat } from '@/services/AuditLogService';
 
-import { formatEntryTitle, formatFailureReason, getEntryStatus } from './auditEntryText';
+import {
+  formatEntryTitle,
+  formatFailureReason,
+  formatTransferFailure,
+  getEntryStatus,
+} from './auditEntryText';
 import { useDescribeAuditChanges } from './useDescribeAuditChanges';
 
 const COLUMNS = [
@@ -41,7 +46,7 @@ export function useAuditCsvFormat(): AuditCsvFormat {
       action: t(`actions.${entry.action}`),
       title: formatEntryTitle(t, formatters, entry),
       result: t(`statuses.${getEntryStatus(entry)}`),
-      reason: formatFailureReason(t, formatters, entry),
+      reason: formatFailureReason(t, entry) ?? formatTransferFailure(t, formatters, entry),
       linkedEntry: entry.counterpart?.entryNumber,
       technician: entry.technicianName,
     };

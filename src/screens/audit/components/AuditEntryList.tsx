@@ -19,7 +19,7 @@ interface AuditEntryListProps {
   onEndReached(): void;
 }
 
-/** One card of entries for each local day. The newest entry starts expanded. */
+/** Entries by local day. The newest starts expanded, and an expanded entry ends its card. */
 export function AuditEntryList({
   entries,
   hasNextPage,
@@ -33,23 +33,38 @@ export function AuditEntryList({
     [],
   );
 
+  function isExpandedAt(index: number): boolean {
+    const entry = entries[index];
+    return entry !== undefined && (isExpandedById[entry.id] ?? index === 0);
+  }
+
+  /** Also true one past the last entry, which closes the last card. */
+  function isDayStart(index: number): boolean {
+    const [previousEntry, entry] = [entries[index - 1], entries[index]];
+    return !previousEntry || !entry || !isSameDay(previousEntry.at, entry.at);
+  }
+
+  function isCardStart(index: number): boolean {
+    return isDayStart(index) || isExpandedAt(index - 1);
+  }
+
   function renderEntry({ item: entry, index }: ListRenderItemInfo<AuditLogEntry>): ReactElement {
-    const isFirstOfDay = !isOnSameDay(entry, entries[index - 1]);
+    const isCardEnd = isCardStart(index + 1);
     return (
-      <>
-        {isFirstOfDay && (
-          <View style={[styles.dayHeader, index === 0 && styles.firstDayHeader]}>
+      <View style={isCardEnd && styles.cardEnd}>
+        {isDayStart(index) && (
+          <View style={styles.dayHeader}>
             <SectionHeader title={formatDay(entry.at)} />
           </View>
         )}
-        <ListCardItem isFirst={isFirstOfDay} isLast={!isOnSameDay(entry, entries[index + 1])}>
+        <ListCardItem isFirst={isCardStart(index)} isLast={isCardEnd}>
           <AuditEntryRow
             entry={entry}
-            isExpanded={isExpandedById[entry.id] ?? index === 0}
+            isExpanded={isExpandedAt(index)}
             onChangeExpanded={setExpanded}
           />
         </ListCardItem>
-      </>
+      </View>
     );
   }
 
@@ -64,12 +79,8 @@ export function AuditEntryList({
   );
 }
 
-function isOnSameDay(entry: AuditLogEntry, adjacentEntry?: AuditLogEntry): boolean {
-  return adjacentEntry !== undefined && isSameDay(entry.at, adjacentEntry.at);
-}
-
 const styles = StyleSheet.create({
-  dayHeader: { paddingTop: 14, paddingBottom: 8, paddingHorizontal: 2 },
-  firstDayHeader: { paddingTop: 2 },
+  dayHeader: { padding: 2, paddingBottom: 8 },
+  cardEnd: { paddingBottom: GAP },
   footer: { padding: GAP },
 });

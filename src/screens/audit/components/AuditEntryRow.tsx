@@ -17,6 +17,7 @@ import {
   formatEntryTitle,
   formatFailureReason,
   formatLinkNote,
+  formatTransferFailure,
   getEntryStatus,
 } from '@/screens/audit/auditEntryText';
 import { useDescribeAuditChanges } from '@/screens/audit/useDescribeAuditChanges';
@@ -47,8 +48,13 @@ export const AuditEntryRow = memo(function AuditEntryRow({
   const isUnconfirmed = status === 'notConfirmed';
   const statusTag = <Tag label={t(`statuses.${status}`)} {...STATUS_TAGS[status]} />;
   const linkNote = formatLinkNote(t, formatters, entry);
-  const reason = formatFailureReason(t, formatters, entry);
-  const facts = [formatters.formatTime(entry.at), entry.toolSerial, entry.technicianName];
+  const reason = formatFailureReason(t, entry);
+  const facts = [
+    formatters.formatTime(entry.at),
+    entry.toolSerial,
+    entry.technicianName,
+    formatTransferFailure(t, formatters, entry),
+  ];
 
   return (
     <>
@@ -61,19 +67,14 @@ export const AuditEntryRow = memo(function AuditEntryRow({
         titleAccessory={isUnconfirmed && statusTag}
         trailing={!isUnconfirmed && statusTag}
         onPress={() => onChangeExpanded(entry.id, !isExpanded)}
-      >
-        {reason !== null && (
-          <AppText variant="detail" color={STATUS_TAGS[status].tone}>
-            {reason}
-          </AppText>
-        )}
-        {linkNote !== null && (
-          <Note icon="link-variant" tone={entry.counterpart ? 'info' : 'warning'} text={linkNote} />
-        )}
-        {hasUpgradeSideEffects(entry.detail) && (
-          <Note icon="alert-outline" tone="warning" text={t('upgradeSideEffects')} />
-        )}
-      </ListRow>
+      />
+      {reason !== null && <Note icon="alert-circle-outline" tone="nok" text={reason} />}
+      {linkNote !== null && (
+        <Note icon="link-variant" tone={entry.counterpart ? 'info' : 'warning'} text={linkNote} />
+      )}
+      {hasUpgradeSideEffects(entry.detail) && (
+        <Note icon="alert-outline" tone="warning" text={t('upgradeSideEffects')} />
+      )}
       {isExpanded && <EntryChanges detail={entry.detail} isVerified={status === 'ok'} />}
     </>
   );
@@ -82,8 +83,8 @@ export const AuditEntryRow = memo(function AuditEntryRow({
 function Note({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }): ReactElement {
   return (
     <View style={styles.note}>
-      <Icon name={icon} size={17} color={tone} />
-      <AppText variant="caption" color={tone} style={styles.noteText}>
+      <Icon name={icon} size={18} color={tone} />
+      <AppText variant="detail" color={tone} style={styles.noteText}>
         {text}
       </AppText>
     </View>
@@ -107,7 +108,14 @@ function EntryChanges({ detail, isVerified }: EntryChangesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: 4, paddingTop: 4 },
+  // Centres the icon below the row's icon tile, and aligns the text with the title.
+  note: {
+    flexDirection: 'row',
+    gap: 23,
+    paddingLeft: 27,
+    paddingRight: SCREEN_MARGIN,
+    paddingBottom: 10,
+  },
   noteText: { flex: 1 },
   changes: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingBottom: GAP },
 });
