@@ -1,4 +1,3 @@
-import { Buffer } from 'buffer';
 import { v4 as createUuid } from 'uuid';
 
 import { listNamedBackups, saveBackup } from '@/database/backupRepository';
@@ -8,7 +7,7 @@ import { type Backup, createBackup, getSourceToolName } from '@/domain/backup';
 import { createFileName } from '@/domain/fileName';
 import { MAX_PACKAGE_BYTE_COUNT } from '@/domain/firmware/firmwarePackage';
 import { planBackupImport } from '@/domain/library/backupImport';
-import { checkFileSize } from '@/domain/library/fileEnvelope';
+import { checkFilePrefix, checkFileSize, PREFIX_LENGTH } from '@/domain/library/fileEnvelope';
 import { planPsetImport } from '@/domain/library/psetImport';
 import {
   type DuplicateResolution,
@@ -23,7 +22,7 @@ import type { ExternalFile } from '@/platform/files';
 
 import type { ServiceContext } from './ServiceContext';
 
-const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
 /** The receiver of a zip deletes `cachedPath`. */
 type OpenedFile = SharedContent | { type: 'zip'; cachedPath: string };
@@ -94,12 +93,13 @@ export class SharedFileService {
 
   private async readCachedFile(cachedPath: string): Promise<OpenedFile> {
     const { fileStore } = this.context.platform;
-    const signature = await fileStore.readBytes(cachedPath, 0, ZIP_SIGNATURE.length);
-    if (ZIP_SIGNATURE.equals(Buffer.from(signature))) {
+    const prefix = await fileStore.readBytes(cachedPath, 0, PREFIX_LENGTH);
+    if (ZIP_SIGNATURE.every((byte, index) => prefix[index] === byte)) {
       return { type: 'zip', cachedPath };
     }
     const byteCount = await fileStore.getFileSize(cachedPath);
     checkFileSize(byteCount);
+    checkFilePrefix(prefix);
     return readSharedFile(await fileStore.readBytes(cachedPath, 0, byteCount));
   }
 }
