@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
-import { useOverlay } from '@/components/overlay/useOverlay';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import type { DraftFormActions } from '@/screens/setup/useDraftForm';
 
 import { SetupHeader } from './SetupHeader';
@@ -24,23 +24,11 @@ export function DraftFormScreen({
   children,
 }: DraftFormScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { confirmAction } = useOverlay();
+  const confirmDiscard = useConfirmDiscard(discardEdits);
   // Not shown for new edits: a banner that appeared on the first keystroke would move the field.
   const [isDraftRestored, setIsDraftRestored] = useState(hasEdits);
   if (isDraftRestored && !hasEdits) {
     setIsDraftRestored(false);
-  }
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('draft.discardTitle'),
-      subtitle: t('draft.discardMessage'),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      discardEdits();
-    }
   }
 
   return (
