@@ -5,8 +5,8 @@ import { createFileName } from '@/domain/fileName';
 
 import type { ServiceContext } from './ServiceContext';
 
-const LIST_PAGE_SIZE = 50;
-const EXPORT_PAGE_SIZE = 200;
+/** Also an export's chunk, which is worded without yielding the JavaScript thread. */
+const PAGE_SIZE = 50;
 
 /** The wording of an export, in the current language. */
 export interface AuditCsvFormat {
@@ -19,7 +19,7 @@ export class AuditLogService {
   constructor(private readonly context: ServiceContext) {}
 
   readPage(filter: AuditFilter, cursor: AuditCursor | null): Promise<AuditPage> {
-    return readAuditPage(this.context.database, { filter, cursor, pageSize: LIST_PAGE_SIZE });
+    return readAuditPage(this.context.database, { filter, cursor, pageSize: PAGE_SIZE });
   }
 
   countEntries(filter: AuditFilter): Promise<number> {
@@ -27,12 +27,11 @@ export class AuditLogService {
   }
 
   shareCsv(filter: AuditFilter, { header, formatEntryRows }: AuditCsvFormat): Promise<void> {
-    const { database, exportService } = this.context;
     const fileName = createFileName(['audit', filter.toolSerial ?? ''], Date.now(), 'csv');
-    return exportService.shareCsv(fileName, header, async appendRows => {
+    return this.context.exportService.shareCsv(fileName, header, async appendRows => {
       let cursor: AuditCursor | null = null;
       do {
-        const page = await readAuditPage(database, { filter, cursor, pageSize: EXPORT_PAGE_SIZE });
+        const page = await this.readPage(filter, cursor);
         await appendRows(page.entries.flatMap(formatEntryRows));
         cursor = page.nextCursor;
       } while (cursor);

@@ -100,7 +100,7 @@ describe('wording', () => {
     const detail = { ...AUDIT_DETAILS.upgrade, sentPercent: 62 };
     await openAuditLog([{ detail, failureCode: 'upgrade_interrupted' }]);
 
-    expect(screen.getByText(/unplugged at 62%/)).toBeVisible();
+    expect(screen.getByText('14:32 · unplugged at 62%')).toBeVisible();
   });
 
   test('an upgrade that changed Psets says so', async () => {

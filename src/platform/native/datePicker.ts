@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 
 import type { DatePicker } from '@/platform/datePicker';
 
-/** Android only. Its one user, the Audit Log, opens from a tool, and iOS never connects to one. */
+/** Android only. Days are picked to filter a tool's records, and iOS never connects to a tool. */
 export const datePicker: DatePicker = {
   pickDay: initialDay =>
     new Promise((resolve, reject) =>

@@ -49,12 +49,13 @@ export const AuditEntryRow = memo(function AuditEntryRow({
   const statusTag = <Tag label={t(`statuses.${status}`)} {...STATUS_TAGS[status]} />;
   const linkNote = formatLinkNote(t, formatters, entry);
   const reason = formatFailureReason(t, entry);
-  const facts = [
-    formatters.formatTime(entry.at),
-    entry.toolSerial,
-    entry.technicianName,
-    formatTransferFailure(t, formatters, entry),
-  ];
+  const time = formatters.formatTime(entry.at);
+  const transferFailure = formatTransferFailure(t, formatters, entry);
+  // A collapsed row has no room for the tool and the technician beside a transfer failure.
+  const facts =
+    transferFailure !== null && !isExpanded
+      ? [time, transferFailure]
+      : [time, entry.toolSerial, entry.technicianName, transferFailure];
 
   return (
     <>
