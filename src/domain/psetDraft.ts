@@ -1,9 +1,14 @@
-import type { DraftKey } from './draft';
+import { type Draft, type DraftKey, isSameDraftKey } from './draft';
+import type { PsetForm } from './psetForm/form';
 
 /** A saved virtual Pset, or a new one for a model. */
 export type VirtualPsetTarget = { virtualPsetId: string } | { targetModel: string };
 
 const NEW_ITEM_PREFIX = 'new:';
+
+export function findDraftForm(drafts: Draft[], key: DraftKey): PsetForm | undefined {
+  return drafts.find(draft => isSameDraftKey(draft, key))?.value as PsetForm | undefined;
+}
 
 export function getSlotDraftKey(toolSerial: string, slot: number): DraftKey {
   return { kind: 'pset', toolSerial, itemId: String(slot) };

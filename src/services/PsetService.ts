@@ -1,6 +1,10 @@
+import isEqual from 'fast-deep-equal';
+
 import { AppError } from '@/domain/appError';
 import type { AuditDetail } from '@/domain/audit';
 import type { Pset, ToolPset } from '@/domain/pset';
+import { findDraftForm, getSlotDraftKey } from '@/domain/psetDraft';
+import { evaluateForm, hasEdits } from '@/domain/psetForm/evaluateForm';
 import { validatePset } from '@/domain/psetValidation';
 import { findToolPset, type ToolState } from '@/domain/tool';
 
@@ -11,7 +15,13 @@ import type { ServiceContext } from './ServiceContext';
  * is refused if another tool is connected, or if the slot's revision has changed since.
  */
 export class PsetService {
-  constructor(private readonly context: ServiceContext) {}
+  constructor(private readonly context: ServiceContext) {
+    context.connectionService.store.subscribe(({ tool }, previousState) => {
+      if (tool && tool.psets !== previousState.tool?.psets) {
+        this.discardWrittenDrafts(tool);
+      }
+    });
+  }
 
   async writePset(tool: ToolState, slot: number, pset: Pset): Promise<void> {
     const { toolWriteService } = this.context;
@@ -50,6 +60,18 @@ export class PsetService {
       detail: { kind: 'set_active_slot', previousSlot, slot, psetName: pset.name },
       send: client => client.sendWrite('set_active_slot', { slot, expectedRevision: revision }),
     });
+  }
+
+  /** The editor may have closed before its write was verified, as after an unplug. */
+  private discardWrittenDrafts({ info, psets }: ToolState): void {
+    const { draftService } = this.context;
+    for (const { slot, pset } of psets) {
+      const draftKey = getSlotDraftKey(info.serial, slot);
+      const form = findDraftForm(draftService.store.getState().drafts, draftKey);
+      if (form && !hasEdits(evaluateForm(form, info.ranges), pset)) {
+        draftService.discardDraft(draftKey);
+      }
+    }
   }
 }
 

@@ -9,6 +9,9 @@ import type { TorqueUnit } from '@/domain/units';
 import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
 import { useServices } from '@/hooks/useServices';
 
+/** More rows would push the warning out of view on a small phone. */
+const MAX_CHANGES_ABOVE_WARNING = 4;
+
 /** `tool` is the reading that the user saw. Resolves to false if the user cancels. */
 type WritePset = (tool: ToolState, slot: number, pset: Pset) => Promise<boolean>;
 
@@ -25,6 +28,10 @@ export function useWritePset(torqueUnit?: TorqueUnit): WritePset {
   function confirmOverwrite(tool: ToolState, current: ToolPset, pset: Pset): Promise<boolean> {
     const changes = describeChanges(current.pset, pset);
     const names = { name: current.pset.name, toolName: getToolName(tool) };
+    const isLongList = changes.length > MAX_CHANGES_ABOVE_WARNING;
+    const activeWarning = current.slot === tool.status.activeSlot && (
+      <Banner tone="warning" message={t('overwrite.active')} />
+    );
     return confirmAction({
       title: t('overwrite.title', { slot: current.slot }),
       subtitle: t('overwrite.subtitle', { ...names, count: changes.length }),
@@ -35,10 +42,9 @@ export function useWritePset(torqueUnit?: TorqueUnit): WritePset {
           <Banner tone="info" message={t('overwrite.unchanged')} />
         ) : (
           <>
+            {isLongList && activeWarning}
             <ChangeList changes={changes} />
-            {current.slot === tool.status.activeSlot && (
-              <Banner tone="warning" message={t('overwrite.active')} />
-            )}
+            {!isLongList && activeWarning}
           </>
         ),
     });

@@ -69,12 +69,12 @@ export function suggestStepValues(
   context: SuggestionContext,
 ): ParameterValues {
   const { ranges } = context;
-  const earlierTarget = listTorqueTargets(steps.slice(0, steps.indexOf(step))).at(-1);
+  const earlierSteps = steps.slice(0, steps.indexOf(step));
   const runDownSpeedRpm = clampSpeed(RUN_DOWN_SPEED_SHARE * ranges.speedMaxRpm, ranges);
   const finalSpeedRpm = clampSpeed(FINAL_SPEED_RPM, ranges);
   switch (step.type) {
     case 'torque': {
-      const isRunDown = earlierTarget === undefined;
+      const isRunDown = earlierSteps.every(other => other.type !== 'torque');
       return {
         ...suggestTorqueControl(step.values, context),
         angleMax: isRunDown ? STEP_ANGLE_MAX.runDown : STEP_ANGLE_MAX.seated,
@@ -82,8 +82,7 @@ export function suggestStepValues(
       };
     }
     case 'angle': {
-      const startTorque = earlierTarget ?? getSnugTorque(ranges);
-      const torqueMax = clampTorque(ANGLE_TORQUE_RATIO * startTorque, ranges);
+      const torqueMax = suggestAngleStepTorqueMax(earlierSteps, ranges);
       return { ...suggestAngleLimits(step.values), torqueMax, stepSpeedRpm: finalSpeedRpm };
     }
     case 'prevailing': {
@@ -103,15 +102,8 @@ export function suggestStepTarget(
   ranges: ToolRanges,
 ): ParameterValues {
   switch (type) {
-    case 'torque': {
-      const earlierTarget = listTorqueTargets(steps).at(-1);
-      if (earlierTarget === undefined) {
-        return { torqueTarget: getSnugTorque(ranges) };
-      }
-      const highestTarget = Math.max((1 - TOLERANCE) * ranges.torqueMaxNm, earlierTarget);
-      const target = Math.min(STEP_TORQUE_RATIO * earlierTarget, highestTarget);
-      return { torqueTarget: clampTorque(target, ranges) };
-    }
+    case 'torque':
+      return { torqueTarget: suggestNextTorqueTarget(steps, ranges) };
     case 'angle':
       return { angleTarget: 90 };
     case 'delay':
@@ -119,6 +111,26 @@ export function suggestStepTarget(
     case 'prevailing':
       return {};
   }
+}
+
+/** Above the torque that `earlierSteps` can reach, but with room for the upper limit. */
+function suggestNextTorqueTarget(earlierSteps: StepValues[], ranges: ToolRanges): number {
+  const earlierTarget = listTorqueTargets(earlierSteps).at(-1);
+  if (earlierTarget === undefined) {
+    return getSnugTorque(ranges);
+  }
+  const followsAngleStep = earlierSteps.findLast(step => step.type !== 'delay')?.type === 'angle';
+  const target = followsAngleStep
+    ? suggestAngleStepTorqueMax(earlierSteps, ranges)
+    : STEP_TORQUE_RATIO * earlierTarget;
+  return clampTorque(Math.min(target, (1 - TOLERANCE) * ranges.torqueMaxNm), ranges);
+}
+
+/** Never below the maximum of an earlier step, whose torque the angle step starts from. */
+function suggestAngleStepTorqueMax(earlierSteps: StepValues[], ranges: ToolRanges): number {
+  const startTorque = listTorqueTargets(earlierSteps).at(-1) ?? getSnugTorque(ranges);
+  const earlierMaximums = earlierSteps.map(step => step.values.torqueMax ?? 0);
+  return clampTorque(Math.max(ANGLE_TORQUE_RATIO * startTorque, ...earlierMaximums), ranges);
 }
 
 function suggestTorqueControl(

@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { useEffect, useMemo, useState } from 'react';
 
-import { type DraftKey, isSameDraftKey } from '@/domain/draft';
+import type { DraftKey } from '@/domain/draft';
 import type { Pset } from '@/domain/pset';
+import { findDraftForm } from '@/domain/psetDraft';
 import { evaluateForm, type FormEvaluation, hasEdits } from '@/domain/psetForm/evaluateForm';
 import { createBlankForm, createForm, type PsetForm } from '@/domain/psetForm/form';
 import type { ToolRanges } from '@/domain/toolModel';
@@ -43,10 +44,7 @@ export function usePsetEditor(options: PsetEditorOptions): PsetEditorState {
   const defaultUnits = useSettingsStore(settings => settings.defaultUnits);
   const [draftKey] = useState(options.draftKey);
   const [blankForm] = useState(() => createBlankForm(defaultName, defaultUnits));
-  const [draft, setDraft] = useState(() => {
-    const { drafts } = draftService.store.getState();
-    return drafts.find(other => isSameDraftKey(other, draftKey))?.value as PsetForm | undefined;
-  });
+  const [draft, setDraft] = useState(() => findDraftForm(draftService.store.getState().drafts, draftKey));
   const [form, setForm] = useState(draft ?? createUneditedForm);
   const [submitCount, setSubmitCount] = useState(0);
 

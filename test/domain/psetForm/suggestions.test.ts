@@ -15,7 +15,7 @@ import type { Parameter } from '@/domain/psetParameters';
 import { findToolModel, TOOL_MODELS, type ToolRanges } from '@/domain/toolModel';
 import { convertFromNm, TORQUE_UNITS, type TorqueUnit } from '@/domain/units';
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
-import { ANGLE_MONITOR_PSET, CT_18P_RANGES } from '@test/fixtures/psets';
+import { ANGLE_MONITOR_PSET, CT_18P_RANGES, MULTI_STEP_PSET } from '@test/fixtures/psets';
 
 const TORQUE_STRATEGIES = [
   'torque_control',
@@ -146,6 +146,15 @@ test('downshift and threshold stay above a high prevailing max', () => {
   });
 
   expect(getPset(form)).toMatchObject({ downshiftTorque: 6.2, thresholdTorque: 7 });
+});
+
+test.each([
+  ['torque', { target: 14 }],
+  ['angle', { torqueMax: 14 }],
+] as const)('a new %s step allows for the torque of the angle step before it', (type, expectedStep) => {
+  const form = addStep(createForm(MULTI_STEP_PSET), type, CT_18P_RANGES);
+
+  expect(getPset(form)).toMatchObject({ steps: [{}, {}, { torqueMax: 14 }, expectedStep] });
 });
 
 test('using all suggestions replaces what follows from the target, and keeps monitored angles', () => {

@@ -1,0 +1,16 @@
+import type { PreviewApp } from './PreviewApp';
+
+/** Opens the default scenario and stops in the editor of `slot`. */
+export async function openSlotEditor(app: PreviewApp, slot: number) {
+  await app.openConnectedApp();
+  await app.pressButton(/^Psets/);
+  await app.pressButton(new RegExp(`^${String(slot).padStart(2, '0')}`));
+  await app.waitForText('Common Settings');
+}
+
+export async function addSteps(app: PreviewApp, typeNames: string[]) {
+  for (const typeName of typeNames) {
+    await app.pressButton('Add step');
+    await app.pressButton(new RegExp(`^${typeName}`));
+  }
+}
