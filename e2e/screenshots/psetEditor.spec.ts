@@ -1,12 +1,6 @@
 import type { PreviewApp } from '../support/PreviewApp';
-import { addSteps, openSlotEditor } from '../support/psetEditor';
+import { addSteps, fillTorques, openSlotEditor } from '../support/psetEditor';
 import { captureScreen, captureState } from '../support/screenshots';
-
-async function fillTorques(app: PreviewApp, min: string, target: string, max: string) {
-  await app.fillField('Torque min', min);
-  await app.fillField('Torque target', target);
-  await app.fillField('Torque max', max);
-}
 
 function scrollToCommonSettings(app: PreviewApp) {
   return app.getText('Common Settings').evaluate(element => element.scrollIntoView());
@@ -78,4 +72,14 @@ captureState('pset-editor-slot-changed', async app => {
   await app.selectRadio('in·lb');
   await app.page.evaluate(() => preview.scenario.tools[0].writePsetElsewhere(2, null));
   await app.getText('This slot has changed').scrollIntoViewIfNeeded();
+});
+
+captureScreen('virtual-pset-editor', async app => {
+  await app.openApp({ scenario: 'fresh-install' });
+  await app.openTab('Library');
+  await app.pressButton('Create a virtual Pset');
+  await app.pressButton(/^CA-60R/);
+  await app.pressButton(/^Strategy/);
+  await app.selectRadio(/^Angle Control/);
+  await app.fillField('Angle target', '90');
 });

@@ -14,3 +14,9 @@ export async function addSteps(app: PreviewApp, typeNames: string[]) {
     await app.pressButton(new RegExp(`^${typeName}`));
   }
 }
+
+export async function fillTorques(app: PreviewApp, min: string, target: string, max: string) {
+  await app.fillField('Torque min', min);
+  await app.fillField('Torque target', target);
+  await app.fillField('Torque max', max);
+}

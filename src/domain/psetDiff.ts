@@ -21,7 +21,7 @@ interface Difference<Kind, Field, Value> {
 }
 
 export type ParameterDifference = Difference<'parameter', Parameter, number>;
-export type PsetDifference =
+type PsetDifference =
   | ParameterDifference
   | Difference<'setting', PsetSetting, Pset[PsetSetting]>
   | Difference<'step', 'steps', StepType>;

@@ -2,7 +2,7 @@
 // field is declared once. A torque step's `min`, for example, is the parameter `torqueMin`.
 import type { Pset, Step, StepType } from './pset';
 
-export type Quantity = 'torque' | 'angle' | 'speed' | 'milliseconds' | 'seconds' | 'count';
+type Quantity = 'torque' | 'angle' | 'speed' | 'milliseconds' | 'seconds' | 'count';
 
 /** In display order. */
 export const PARAMETER_QUANTITIES = {

@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 import { AppError } from '@/domain/appError';
 import type { AuditDetail } from '@/domain/audit';
 import type { Pset, ToolPset } from '@/domain/pset';

@@ -26,9 +26,9 @@ const DERIVED_PARAMETERS: Partial<Record<Parameter, Parameter[]>> = {
   angleTarget: ['angleMin', 'angleMax'],
 };
 
-export type PsetSettings = Pick<Pset, PsetSetting>;
+type PsetSettings = Pick<Pset, PsetSetting>;
 
-export interface StepForm {
+interface StepForm {
   /** Identifies the step while it is moved. */
   id: number;
   type: StepType;

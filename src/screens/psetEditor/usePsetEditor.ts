@@ -44,7 +44,9 @@ export function usePsetEditor(options: PsetEditorOptions): PsetEditorState {
   const defaultUnits = useSettingsStore(settings => settings.defaultUnits);
   const [draftKey] = useState(options.draftKey);
   const [blankForm] = useState(() => createBlankForm(defaultName, defaultUnits));
-  const [draft, setDraft] = useState(() => findDraftForm(draftService.store.getState().drafts, draftKey));
+  const [draft, setDraft] = useState(() =>
+    findDraftForm(draftService.store.getState().drafts, draftKey),
+  );
   const [form, setForm] = useState(draft ?? createUneditedForm);
   const [submitCount, setSubmitCount] = useState(0);
 

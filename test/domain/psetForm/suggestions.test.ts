@@ -151,11 +151,14 @@ test('downshift and threshold stay above a high prevailing max', () => {
 test.each([
   ['torque', { target: 14 }],
   ['angle', { torqueMax: 14 }],
-] as const)('a new %s step allows for the torque of the angle step before it', (type, expectedStep) => {
-  const form = addStep(createForm(MULTI_STEP_PSET), type, CT_18P_RANGES);
+] as const)(
+  'a new %s step allows for the torque of the angle step before it',
+  (type, expectedStep) => {
+    const form = addStep(createForm(MULTI_STEP_PSET), type, CT_18P_RANGES);
 
-  expect(getPset(form)).toMatchObject({ steps: [{}, {}, { torqueMax: 14 }, expectedStep] });
-});
+    expect(getPset(form)).toMatchObject({ steps: [{}, {}, { torqueMax: 14 }, expectedStep] });
+  },
+);
 
 test('using all suggestions replaces what follows from the target, and keeps monitored angles', () => {
   const form = fillForm(createForm(ANGLE_MONITOR_PSET), { torqueTarget: '15' });
