@@ -2,7 +2,8 @@ import axios from 'axios';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { AppText } from '@/components/common/AppText';
-import { Card } from '@/components/common/Card';
+import { ListCard } from '@/components/common/ListCard';
+import { ListRow } from '@/components/common/ListRow';
 import { PanelSection } from '@dev/panel/PanelSection';
 
 const POLL_INTERVAL_MS = 1500;
@@ -16,8 +17,11 @@ interface Mail {
 }
 
 const PLACEHOLDERS = {
-  empty: 'No mail yet. Sign in under Settings with any address, such as technician@example.com.',
-  unreachable: 'The dev server is not running. The output of “npm run dev” says why.',
+  empty: { title: 'No mail yet', subtitle: 'Sign in under Settings with any address' },
+  unreachable: {
+    title: 'The dev server is not running',
+    subtitle: 'See the output of npm run dev',
+  },
 };
 
 /** Shows the sign-in code that the dev server mailed last. `mailSinkUrl` has no trailing slash. */
@@ -25,21 +29,21 @@ export function LastMailSection({ mailSinkUrl }: { mailSinkUrl: string }): React
   const mail = useLastMail(mailSinkUrl);
   return (
     <PanelSection title="Last mail">
-      <Card>
+      <ListCard>
         {typeof mail === 'string' ? (
-          <AppText color="secondaryText">{PLACEHOLDERS[mail]}</AppText>
+          <ListRow {...PLACEHOLDERS[mail]} />
         ) : (
-          <>
-            <AppText variant="rowTitle">{mail.subject}</AppText>
-            <AppText selectable variant="figureLarge">
-              {mail.code}
-            </AppText>
-            <AppText variant="detail" color="secondaryText">
-              To {mail.to} at {new Date(mail.receivedAt).toLocaleTimeString()}
-            </AppText>
-          </>
+          <ListRow
+            title={mail.subject}
+            subtitle={`${mail.to} · ${new Date(mail.receivedAt).toLocaleTimeString()}`}
+            trailing={
+              <AppText selectable variant="figure">
+                {mail.code}
+              </AppText>
+            }
+          />
         )}
-      </Card>
+      </ListCard>
     </PanelSection>
   );
 }

@@ -7,7 +7,7 @@ async function searchErrorCodes(app: PreviewApp, query: string) {
   await app.getControl('searchbox', 'Search by code or text').fill(query);
 }
 
-captureScreen('errors', app => searchErrorCodes(app, 'transducer'));
+captureScreen('errors', app => searchErrorCodes(app, 'E01'));
 
 captureState('errors-no-match', async app => {
   await searchErrorCodes(app, 'E999');
@@ -29,4 +29,31 @@ captureState('errors-failed', async app => {
   });
   await app.openTab('Errors');
   await app.waitForText('Something went wrong');
+});
+
+async function openCodeOfResult(app: PreviewApp) {
+  await app.page.evaluate(() => void preview.scenario.usb.attachTool(preview.scenario.tools[0]));
+  await app.connectTool();
+  await app.pressButton(/^Live Results/);
+  await app.page.evaluate(() => void preview.scenario.tools[0].runRundown('motor_hot'));
+  await app
+    .getControl('button', /Tool error/)
+    .first()
+    .click();
+  await app.pressButton(/^Error code E015/);
+}
+
+captureScreen('error-code-detail', async app => {
+  await app.openApp({ scenario: 'fresh-install' });
+  await openCodeOfResult(app);
+  await app.waitForText('Source version 7');
+});
+
+captureState('error-code-unknown', async app => {
+  await app.openApp({ scenario: 'fresh-install' });
+  await app.page.evaluate(() =>
+    preview.platform.database.execute("DELETE FROM error_codes WHERE code = 'E015'"),
+  );
+  await openCodeOfResult(app);
+  await app.waitForText('Unknown code E015');
 });

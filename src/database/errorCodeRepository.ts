@@ -58,11 +58,15 @@ export async function saveErrorCodes(
 }
 
 /**
- * Prepares for a server that was restored to `version`. Newer translations would hide its future
- * English text, so they are deleted. English rows stay, so no code is lost.
+ * Follows a full fetch from a server that was restored to `version`. A newer translation would hide
+ * the English text that was just fetched, so it is deleted. English rows stay, so no code is lost.
  */
-export async function rollBackErrorCodes(executor: SqlExecutor, version: number): Promise<void> {
-  const sql = "DELETE FROM error_codes WHERE lang != 'en' AND sourceVersion > ?";
-  await executor.execute(sql, [version]);
-  await executor.execute('DELETE FROM error_code_versions');
+export async function rollBackTranslations(executor: SqlExecutor, version: number): Promise<void> {
+  await executor.execute(
+    `DELETE FROM error_codes
+    WHERE sourceVersion > ?
+      AND code IN (SELECT code FROM error_codes WHERE lang = 'en' AND sourceVersion <= ?)`,
+    [version, version],
+  );
+  await executor.execute('DELETE FROM error_code_versions WHERE version > ?', [version]);
 }

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakePhone } from '@test/fakes/FakePhone';
+import { createResult } from '@test/fixtures/results';
 import { fillField, openTab, pressButton, renderApp, selectRadio } from '@test/support/app';
+import { openStoredResults } from '@test/support/resultScreens';
 
 async function searchErrorCodes(query: string, windowSize?: { width: number; height: number }) {
   await renderApp(await FakePhone.create(), windowSize);
@@ -85,4 +87,22 @@ test('Retry loads the codes after a read failure', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('Self-test failed')).toBeVisible();
+});
+
+describe("a result's unknown code", () => {
+  beforeEach(async () => {
+    await openStoredResults([createResult({ status: 'error', errorCode: 'E999' })]);
+    await pressButton(/rpm$/);
+    await pressButton(/Error code E999/);
+  });
+
+  test('is still displayed', () => {
+    expect(screen.getByText('Unknown code E999')).toBeVisible();
+  });
+
+  test('leads to the sign-in for a sync', async () => {
+    await pressButton('Open Account to sync');
+
+    expect(screen.getByLabelText('Email address')).toBeVisible();
+  });
 });

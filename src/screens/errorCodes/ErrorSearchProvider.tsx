@@ -39,7 +39,11 @@ export function ErrorSearchProvider({ children }: { children: ReactNode }): Reac
     () => searchErrorCodes(indexQuery.data ?? [], filter),
     [indexQuery.data, filter],
   );
-  const openCodes = selectedCodes ?? matches.slice(0, 1).map(match => match.code);
+  const firstCode = matches[0]?.code;
+  const openCodes = useMemo(
+    () => selectedCodes ?? (firstCode ? [firstCode] : []),
+    [selectedCodes, firstCode],
+  );
 
   function updateFilter(changes: Partial<ErrorCodeFilter>): void {
     setFilter({ ...filter, ...changes });

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { saveLastSyncAt } from '@/database/catalogueStateRepository';
 import {
   getErrorCodeVersion,
-  rollBackErrorCodes,
+  rollBackTranslations,
   saveErrorCodes,
 } from '@/database/errorCodeRepository';
 import { replaceFirmwareListing } from '@/database/firmwareListingRepository';
@@ -87,15 +87,15 @@ export class SyncService {
       this.fetchErrorCodes({ isFullFetch: false }),
       this.accountService.apiClient.listFirmware(),
     ]);
-    const rollback = changes.find(({ version, sinceVersion }) => version < sinceVersion);
-    const updates = rollback ? await this.fetchErrorCodes({ isFullFetch: true }) : changes;
+    const isServerBehind = changes.some(({ version, sinceVersion }) => version < sinceVersion);
+    const updates = isServerBehind ? await this.fetchErrorCodes({ isFullFetch: true }) : changes;
 
     await this.context.database.runTransaction(async transaction => {
-      if (rollback) {
-        await rollBackErrorCodes(transaction, rollback.version);
-      }
       for (const update of updates) {
         await saveErrorCodes(transaction, update.language, update);
+      }
+      if (isServerBehind) {
+        await rollBackTranslations(transaction, Math.max(...updates.map(({ version }) => version)));
       }
       await replaceFirmwareListing(transaction, listing);
       await saveLastSyncAt(transaction, Date.now());

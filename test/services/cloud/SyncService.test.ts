@@ -140,6 +140,14 @@ describe("a server version below the app's", () => {
   });
 });
 
+test('a server with an empty catalogue removes no bundled translation', async () => {
+  phone.cloud.server.restoreVersion(0);
+
+  await syncCatalogues();
+
+  expect(await services.catalogueService.findErrorCode('de', 'E015')).toMatchObject({ lang: 'de' });
+});
+
 describe('a failed sync changes nothing', () => {
   test.each([
     ['offline', '', 'server_unreachable'],

@@ -30,7 +30,7 @@ export function ErrorCodeCard({ errorCode, onCollapse }: ErrorCodeCardProps): Re
     <View style={styles.heading}>
       <View style={styles.line}>
         <AppText variant="figure">{errorCode.code}</AppText>
-        <SeverityTag severity={errorCode.severity} />
+        <SeverityTag hasIcon severity={errorCode.severity} />
       </View>
       <AppText role="heading" variant="header">
         {errorCode.title}

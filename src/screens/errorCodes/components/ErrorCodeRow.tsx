@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
 import type { ErrorCode } from '@/domain/errorCode';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { createStylesHook } from '@/theme/usePalette';
 
 import { SeverityTag } from './SeverityTag';
@@ -15,8 +16,14 @@ interface ErrorCodeRowProps {
   onOpen(code: string): void;
 }
 
-export function ErrorCodeRow({ errorCode, isSelected, onOpen }: ErrorCodeRowProps): ReactElement {
+export const ErrorCodeRow = memo(function ErrorCodeRow({
+  errorCode,
+  isSelected,
+  onOpen,
+}: ErrorCodeRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrowLayout = useIsNarrowLayout();
+  const severityTag = <SeverityTag severity={errorCode.severity} />;
   return (
     <View style={isSelected && styles.selected}>
       <ListRow
@@ -27,12 +34,14 @@ export function ErrorCodeRow({ errorCode, isSelected, onOpen }: ErrorCodeRowProp
             {errorCode.code}
           </AppText>
         }
-        trailing={<SeverityTag severity={errorCode.severity} />}
+        trailing={!isNarrowLayout && severityTag}
         onPress={() => onOpen(errorCode.code)}
-      />
+      >
+        {isNarrowLayout && severityTag}
+      </ListRow>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(palette => ({
   selected: { backgroundColor: palette.track },

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, Keyboard, type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
@@ -32,10 +32,13 @@ export function MatchList(): ReactElement {
     return match !== undefined && (isWideLayout || !openCodes.includes(match.code));
   }
 
-  function openCode(code: string): void {
-    Keyboard.dismiss();
-    setOpenCodes(isWideLayout ? [code] : [...openCodes, code]);
-  }
+  const openCode = useCallback(
+    (code: string) => {
+      Keyboard.dismiss();
+      setOpenCodes(isWideLayout ? [code] : [...openCodes, code]);
+    },
+    [isWideLayout, openCodes, setOpenCodes],
+  );
 
   function renderMatch({ item, index }: ListRenderItemInfo<ErrorCode>): ReactElement {
     const isCollapsed = isCollapsedRow(index);
@@ -64,7 +67,9 @@ export function MatchList(): ReactElement {
     <ScreenList
       ref={listRef}
       data={matches}
-      keyExtractor={match => match.code}
+      // Rows have no state, so with index keys a keystroke updates them instead of remounting them.
+      keyExtractor={(_match, index) => String(index)}
+      windowSize={3}
       renderItem={renderMatch}
       keyboardDismissMode="on-drag"
       ListFooterComponent={CatalogueFooter}

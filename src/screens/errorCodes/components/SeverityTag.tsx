@@ -11,8 +11,14 @@ const SEVERITY_TONES: Record<Severity, NoticeTone> = {
   info: 'info',
 };
 
-export function SeverityTag({ severity }: { severity: Severity }): ReactElement {
+interface SeverityTagProps {
+  severity: Severity;
+  hasIcon?: boolean;
+}
+
+export function SeverityTag({ severity, hasIcon = false }: SeverityTagProps): ReactElement {
   const { t } = useTranslation('errorCodes');
   const tone = SEVERITY_TONES[severity];
-  return <Tag tone={tone} icon={NOTICE_ICONS[tone]} label={t(`severity.${severity}`)} />;
+  const icon = hasIcon ? NOTICE_ICONS[tone] : undefined;
+  return <Tag tone={tone} icon={icon} label={t(`severity.${severity}`)} />;
 }

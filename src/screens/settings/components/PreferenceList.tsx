@@ -46,6 +46,7 @@ export function PreferenceList(): ReactElement {
     <ListCard>
       <ChoiceRow
         title={t('language.title')}
+        valueText={LANGUAGE_NAMES[settings.language ?? deviceLocale.language]}
         leading={<IconTile icon="translate" tone="info" />}
         options={[
           {
@@ -61,6 +62,7 @@ export function PreferenceList(): ReactElement {
       <ChoiceRow
         title={t('units.title')}
         subtitle={t('units.hint')}
+        valueText={TORQUE_UNIT_SYMBOLS[settings.defaultUnits]}
         leading={<IconTile icon="ruler" tone="ok" />}
         options={TORQUE_UNITS.map(unit => ({
           value: unit,
@@ -72,6 +74,7 @@ export function PreferenceList(): ReactElement {
       />
       <ChoiceRow
         title={t('appearance.title')}
+        valueText={t(`appearance.${settings.appearance}`)}
         leading={<IconTile icon="theme-light-dark" tone="violet" />}
         options={APPEARANCES.map(value => ({ value, label: t(`appearance.${value}`) }))}
         selectedValue={settings.appearance}
@@ -81,8 +84,7 @@ export function PreferenceList(): ReactElement {
         hasChevron
         title={t('technician.title')}
         leading={<IconTile icon="account-hard-hat-outline" tone="warning" />}
-        subtitle={settings.technicianName ?? undefined}
-        trailing={settings.technicianName === null && t('technician.notSet')}
+        subtitle={settings.technicianName ?? t('technician.notSet')}
         onPress={editTechnicianName}
       />
     </ListCard>
