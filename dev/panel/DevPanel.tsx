@@ -14,7 +14,7 @@ const RENDER_INTERVAL_MS = 100;
 
 interface DevPanelProps {
   scenario: Scenario;
-  /** Further `PanelSection`s. */
+  /** Further `PanelSection`s, shown first. */
   children?: ReactNode;
 }
 
@@ -37,11 +37,11 @@ export function DevPanel({ scenario, children }: DevPanelProps): ReactElement {
 
   return (
     <View style={styles.sections}>
+      {children}
       <ToolSection scenario={scenario} tool={tool} onSelectTool={selectTool} />
       <RundownSection tool={tool} />
       <ToolStateSection usb={usb} tool={tool} />
       <LinkFaultSection usb={usb} tool={tool} />
-      {children}
     </View>
   );
 }
