@@ -4,6 +4,7 @@ import { ChangeList } from '@/components/common/ChangeList';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { evaluateForm } from '@/domain/psetForm/evaluateForm';
 import { applySuggestions, type SuggestionScope } from '@/domain/psetForm/form';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
 
 import type { PsetEditorState } from './usePsetEditor';
@@ -15,9 +16,10 @@ interface EditorActions {
 
 /** The actions that replace typed values. Each asks first. */
 export function useEditorActions(editor: PsetEditorState): EditorActions {
-  const { t } = useTranslation(['psetEditor', 'common']);
+  const { t } = useTranslation('psetEditor');
   const { confirmAction, showToast } = useOverlay();
   const describeChanges = useDescribePsetChanges(editor.form.settings.units);
+  const offerDiscard = useConfirmDiscard(editor.resetForm);
 
   async function offerSuggestions(scope: SuggestionScope): Promise<void> {
     const suggestedForm = applySuggestions(editor.form, scope);
@@ -35,18 +37,6 @@ export function useEditorActions(editor: PsetEditorState): EditorActions {
     });
     if (isConfirmed) {
       editor.updateForm(() => suggestedForm);
-    }
-  }
-
-  async function offerDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('common:draft.discardTitle'),
-      subtitle: t('common:draft.discardMessage'),
-      confirmLabel: t('common:discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      editor.resetForm();
     }
   }
 
