@@ -24,7 +24,12 @@ export function useFirmwareOptions(): UseQueryResult<FirmwareOption[]> {
 
 export function useUpgradeJobs(): UseQueryResult<UpgradeJob[]> {
   const { upgradeService } = useServices();
-  return useQuery({ queryKey: ['firmware', 'jobs'], queryFn: () => upgradeService.listJobs() });
+  return useQuery({
+    queryKey: ['firmware', 'jobs'],
+    queryFn: () => upgradeService.listJobs(),
+    // A cached job would flash up as unfinished on the next visit to Connect.
+    gcTime: 0,
+  });
 }
 
 /** Returns the function that checks, stores and shows a package. It deletes `cachedPath`. */

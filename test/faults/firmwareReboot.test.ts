@@ -1,10 +1,21 @@
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
+import { SimulatedUsb } from '@dev/simulator/SimulatedUsb';
 import { advanceUntilSettled, prepareUpgrade, readAuditOutcomes } from '@test/support/firmware';
 
 test('report 9: waits for a tool that enumerates after 20 s, with a new name and no permission', async () => {
   const { phone, runUpgrade } = await prepareUpgrade();
   phone.usb.faults.delayEnumeration(20_000);
   phone.usb.faults.delayPermission(5000);
+
+  await runUpgrade();
+
+  expect(await readAuditOutcomes(phone)).toEqual(['ok']);
+});
+
+test('report 9: finds a tool that returns under its earlier device name', async () => {
+  const usb = new SimulatedUsb();
+  jest.spyOn(usb, 'allocateDeviceName').mockReturnValue('/dev/bus/usb/001/002');
+  const { phone, runUpgrade } = await prepareUpgrade({ usb });
 
   await runUpgrade();
 

@@ -4,6 +4,8 @@ import { type ConnectionService, getSessionInfo } from '@/services/ConnectionSer
 
 /** Swapping images takes up to 30 s on common microcontrollers. */
 const REBOOT_TIMEOUT_MS = 90_000;
+/** From then on, the tool's earlier device name is tried too, because Android may reuse it. */
+const SHUTDOWN_DURATION_MS = 3000;
 const RETRY_INTERVAL_MS = 250;
 
 /** Sends a command that reboots the tool, and resolves to the same tool's next session. */
@@ -13,17 +15,20 @@ export async function rebootTool(
   command: 'enter_bootloader' | 'activate_firmware',
 ): Promise<ToolClient> {
   const { serial } = client.info;
-  const earlierNames = connectionService.store.getState().devices.map(device => device.deviceName);
+  const { devices, deviceName } = connectionService.store.getState();
+  const earlierNames = devices.map(device => device.deviceName);
+  const unrelatedNames = earlierNames.filter(name => name !== deviceName);
   await client.sendWrite(command, {});
   connectionService.disconnect();
 
-  const deadline = Date.now() + REBOOT_TIMEOUT_MS;
+  const startTime = Date.now();
   while (!getSessionInfo(connectionService.store.getState())) {
-    if (Date.now() >= deadline) {
+    if (Date.now() - startTime >= REBOOT_TIMEOUT_MS) {
       throw new AppError('reboot_timeout', `${serial} did not return in ${REBOOT_TIMEOUT_MS} ms`);
     }
     await new Promise<void>(resolve => setTimeout(resolve, RETRY_INTERVAL_MS));
-    await connectNewDevice(connectionService, earlierNames);
+    const hasShutDown = Date.now() - startTime >= SHUTDOWN_DURATION_MS;
+    await connectNewDevice(connectionService, hasShutDown ? unrelatedNames : earlierNames);
   }
   try {
     return connectionService.getClient(serial);
@@ -37,10 +42,10 @@ export async function rebootTool(
 /** A tool may enumerate before it answers, so only a denied permission ends the wait. */
 async function connectNewDevice(
   connectionService: ConnectionService,
-  earlierNames: string[],
+  ignoredNames: string[],
 ): Promise<void> {
   const { devices } = connectionService.store.getState();
-  for (const device of devices.filter(({ deviceName }) => !earlierNames.includes(deviceName))) {
+  for (const device of devices.filter(({ deviceName }) => !ignoredNames.includes(deviceName))) {
     await connectionService.connect(device);
     if (connectionService.store.getState().failureCode === 'permission_denied') {
       throw new AppError('permission_denied', `USB permission for ${device.deviceName} was denied`);
