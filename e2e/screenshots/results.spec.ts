@@ -155,3 +155,14 @@ captureState('result-detail-curve-overwritten', async app => {
   await app.pressButton(/rpm$/);
   await app.waitForText('No longer on the tool');
 });
+
+captureState('result-detail-not-connected', async app => {
+  await openUnusedTool(app, 0);
+  await runRundown(app);
+  await app.waitForText('Last result');
+  await app.page.evaluate(() => preview.scenario.usb.detachTool(preview.scenario.tools[0]));
+  await app.pressButton(/Door line 3/);
+  await app.pressButton('Results');
+  await app.pressButton(/rpm$/);
+  await app.waitForText('The curve needs the tool');
+});

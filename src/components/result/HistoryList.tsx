@@ -1,6 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { ErrorState } from '@/components/common/ErrorState';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScreenList } from '@/components/layout/ScreenList';
@@ -38,11 +40,25 @@ export function HistoryList({
       onEndReached={() => history.hasNextPage && history.fetchNextPage()}
       header={header}
       ListEmptyComponent={<QueryContent query={history}>{() => emptyState}</QueryContent>}
-      ListFooterComponent={
-        history.error && results.length > 0 ? (
-          <ErrorState error={history.error} onRetry={history.refetch} />
-        ) : undefined
-      }
+      ListFooterComponent={<HistoryFooter history={history} />}
     />
+  );
+}
+
+/** The button is a fallback: a new result cancels the page that scrolling has requested. */
+function HistoryFooter({ history }: Pick<HistoryListProps, 'history'>): ReactNode {
+  const { t } = useTranslation('results');
+  if (history.error && history.data?.length) {
+    return <ErrorState error={history.error} onRetry={history.refetch} />;
+  }
+  return (
+    history.hasNextPage && (
+      <Button
+        variant="text"
+        label={t('history.showOlder')}
+        isBusy={history.isFetchingNextPage}
+        onPress={history.fetchNextPage}
+      />
+    )
   );
 }

@@ -10,6 +10,8 @@ const TORQUE_HEADROOM = 1.08;
 /** Context may extend the frame to this multiple of the judged angle, on each side. */
 const MAX_ZOOM_OUT = 4;
 const MIN_LEAD_IN_ANGLE = 30;
+/** A reported peak is rounded, so it can be this share below the curve's. */
+const PEAK_TOLERANCE = 0.02;
 
 /** What a chart draws. Each curve is cropped to `xDomain` and downsampled. */
 export interface CurveView {
@@ -116,11 +118,10 @@ function frameFinalRise(
 
 /** A tool reports either a step's peak torque or the torque at its final angle. */
 function findJudgedSample(result: Result, stepSamples: CurveSample[]): CurveSample {
-  const candidates = [
-    findMaxSample(stepSamples, sample => sample.torque),
-    findMaxSample(stepSamples, sample => -Math.abs(sample.angle - result.angle)),
-  ];
-  return findMaxSample(candidates, sample => -Math.abs(sample.torque - result.torque));
+  const peak = findMaxSample(stepSamples, sample => sample.torque);
+  return result.torque >= (1 - PEAK_TOLERANCE) * peak.torque
+    ? peak
+    : findMaxSample(stepSamples, sample => -Math.abs(sample.angle - result.angle));
 }
 
 /** The first of the samples with the highest score. */

@@ -1,5 +1,5 @@
 import { isToday } from 'date-fns/isToday';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -26,8 +26,6 @@ export function LiveResultsScreen(): ReactElement {
   const tool = useConnectedTool();
   const [pausedResults, setPausedResults] = useState<Result[] | null>(null);
   const results = useLiveResultsStore(state => pausedResults ?? state.results);
-  // The chart is the slowest part, so it renders after the readout and the new row.
-  const chartResults = useDeferredValue(results);
   const isPaused = pausedResults !== null;
   useLiveMonitoring(isPaused);
 
@@ -53,6 +51,8 @@ export function LiveResultsScreen(): ReactElement {
       {isPaused && latestResult && <PausedBanner shownKey={latestResult} />}
       <ScreenList
         data={results}
+        // Each new result moves every mounted row, so few are kept off screen.
+        windowSize={3}
         keyExtractor={formatResultKey}
         renderItem={({ item, index }) => (
           <ResultRow
@@ -70,7 +70,7 @@ export function LiveResultsScreen(): ReactElement {
               <LiveReadout result={latestResult} activePset={activePset} isPaused={isPaused} />
             )}
             <LiveNotices />
-            <TrendCard results={chartResults} />
+            <TrendCard results={results} />
             {latestResult && <LiveListHeader toolSerial={toolSerial} results={results} />}
             <RecordingNotice />
           </>

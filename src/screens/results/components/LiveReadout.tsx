@@ -1,7 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DotGrid } from '@/components/brand/DotGrid';
 import { AppText } from '@/components/common/AppText';
@@ -20,7 +20,7 @@ import { ResultLimitBar } from './ResultLimitBar';
 
 /** Replaces the status, so that a frozen OK is never taken for the rundown just made. */
 const PAUSED_APPEARANCE = { icon: 'pause', tone: 'warning' } as const;
-/** In a narrower window, the angle and speed move below the torque. */
+/** In a narrower window, the angle, speed and batch move below the torque. */
 const MIN_WIDTH_FOR_ONE_LINE = 350;
 
 interface LiveReadoutProps {
@@ -39,18 +39,23 @@ export function LiveReadout(props: LiveReadoutProps): ReactElement {
 }
 
 function ReadoutPanel({ result, activePset, isPaused }: LiveReadoutProps): ReactElement {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'common']);
   const styles = useStyles();
   const palette = usePalette();
   const { formatDayAndTime, formatVerdict } = useResultTexts();
   const { icon, tone } = isPaused ? PAUSED_APPEARANCE : STATUS_APPEARANCES[result.status];
-  const { batch } = result;
+  const { formatAngle, formatMeasuredTorque, formatNumber, torqueSymbol } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
+  const color = isPaused ? 'secondaryText' : 'text';
   const isOfActivePset =
     result.psetSlot === activePset?.slot && result.psetRevision === activePset.revision;
 
   return (
     <View accessible style={[styles.panel, tone !== 'ok' && { borderColor: palette[tone] }]}>
-      <DotGrid />
+      <View style={styles.dots}>
+        <DotGrid />
+      </View>
       <View style={styles.statusLine}>
         <View style={[styles.status, { backgroundColor: palette[tone] }]}>
           <Icon name={icon} size={18} color="onPrimary" />
@@ -58,13 +63,27 @@ function ReadoutPanel({ result, activePset, isPaused }: LiveReadoutProps): React
             {isPaused ? t('live.paused.tag') : formatVerdict(result.status)}
           </AppText>
         </View>
-        {batch && (
-          <AppText variant="label" align="right" style={styles.batch}>
-            {t('live.batch', { position: batch.position, total: batch.count })}
-          </AppText>
-        )}
+        {!isNarrow && <BatchLabel batch={result.batch} />}
       </View>
-      <ReadoutFigures result={result} isDimmed={isPaused} />
+      <View style={styles.figures}>
+        <View style={styles.torque}>
+          <AppText variant="readout" color={color} maxFontSizeMultiplier={1}>
+            {formatMeasuredTorque(result.torque)}
+          </AppText>
+          <AppText variant="header" color="secondaryText" maxFontSizeMultiplier={1.5}>
+            {torqueSymbol}
+          </AppText>
+        </View>
+        <View style={isNarrow ? styles.figureLine : styles.figureColumn}>
+          <Measurement variant="figure" color={color} value={formatAngle(result.angle)} />
+          <Measurement
+            color={color}
+            value={formatNumber(result.speedRpm)}
+            unit={t('common:units.rpm')}
+          />
+          {isNarrow && <BatchLabel batch={result.batch} />}
+        </View>
+      </View>
       <ResultLimitBar result={result} />
       {!(isOfActivePset && isToday(result.at)) && (
         <AppText variant="label" align="center">
@@ -75,29 +94,14 @@ function ReadoutPanel({ result, activePset, isPaused }: LiveReadoutProps): React
   );
 }
 
-function ReadoutFigures({ result, isDimmed }: { result: Result; isDimmed: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { formatAngle, formatMeasuredTorque, formatNumber, torqueSymbol } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ONE_LINE;
-  const color = isDimmed ? 'secondaryText' : 'text';
-
+function BatchLabel({ batch }: Pick<Result, 'batch'>): ReactElement | null {
+  const { t } = useTranslation('results');
   return (
-    <View style={styles.figures}>
-      <View style={styles.torque}>
-        <AppText variant="readout" color={color} maxFontSizeMultiplier={1}>
-          {formatMeasuredTorque(result.torque)}
-        </AppText>
-        <AppText variant="header" color="secondaryText" maxFontSizeMultiplier={1.5}>
-          {torqueSymbol}
-        </AppText>
-      </View>
-      <View style={isNarrow ? styles.figureLine : styles.figureColumn}>
-        <Measurement variant="figure" color={color} value={formatAngle(result.angle)} />
-        <Measurement color={color} value={formatNumber(result.speedRpm)} unit={t('units.rpm')} />
-      </View>
-    </View>
+    batch && (
+      <AppText variant="label">
+        {t('live.batch', { position: batch.position, total: batch.count })}
+      </AppText>
+    )
   );
 }
 
@@ -112,7 +116,14 @@ const useStyles = createStylesHook(palette => ({
     borderRadius: RADII.card,
     backgroundColor: palette.field,
   },
-  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 4 },
+  dots: { ...StyleSheet.absoluteFill, opacity: 0.55 },
+  statusLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    marginBottom: 4,
+  },
   status: {
     flexShrink: 1,
     flexDirection: 'row',
@@ -123,11 +134,11 @@ const useStyles = createStylesHook(palette => ({
     borderRadius: RADII.input,
   },
   statusText: { flexShrink: 1 },
-  batch: { flex: 1, minWidth: '22%' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   torque: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   figureLine: {
     width: '100%',
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'baseline',
     justifyContent: 'space-between',

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,12 @@ import { useResultTexts } from '@/hooks/useResultTexts';
 import { TrendChart } from './TrendChart';
 
 /** The trend of the Pset revision of the first of the newest-first `results`. */
-export const TrendCard = memo(function TrendCard({
+export function TrendCard({ results }: { results: Result[] }): ReactElement {
+  // The chart is the slowest part of the screen, so it renders after the readout and the new row.
+  return <TrendContent results={useDeferredValue(results)} />;
+}
+
+const TrendContent = memo(function TrendContent({
   results,
 }: {
   results: Result[];

@@ -47,6 +47,7 @@ export function TrendChart({ points, min, max, formatLimit }: TrendChartProps): 
       {width > 0 && (
         <LineChart
           disableScroll
+          allowFontScaling={false}
           animationDuration={0}
           data={data}
           width={plotWidth}
