@@ -83,6 +83,7 @@ export type AppErrorCode =
   | CalibrationErrorCode
   | FirmwareErrorCode
   | CloudErrorCode
+  | 'log_corrupt'
   | 'cancelled'
   | 'unexpected';
 
