@@ -2,7 +2,6 @@ import { v4 as createUuid } from 'uuid';
 
 import { listNamedBackups, saveBackup } from '@/database/backupRepository';
 import { listVirtualPsets, saveVirtualPset } from '@/database/virtualPsetRepository';
-import { AppError, getErrorCode } from '@/domain/appError';
 import { type Backup, createBackup, getSourceToolName } from '@/domain/backup';
 import { createFileName } from '@/domain/fileName';
 import { MAX_PACKAGE_BYTE_COUNT } from '@/domain/firmware/firmwarePackage';
@@ -20,9 +19,8 @@ import {
 } from '@/domain/library/sharedFile';
 import type { ExternalFile } from '@/platform/files';
 
+import { copyToCache, hasZipSignature } from './externalFiles';
 import type { ServiceContext } from './ServiceContext';
-
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 
 /** The receiver of a zip deletes `cachedPath`. */
 type OpenedFile = SharedContent | { type: 'zip'; cachedPath: string };
@@ -93,22 +91,12 @@ export class SharedFileService {
 
   private async readCachedFile(cachedPath: string): Promise<OpenedFile> {
     const { fileStore } = this.context.platform;
-    const prefix = await fileStore.readBytes(cachedPath, 0, PREFIX_LENGTH);
-    if (ZIP_SIGNATURE.every((byte, index) => prefix[index] === byte)) {
+    if (await hasZipSignature(fileStore, cachedPath)) {
       return { type: 'zip', cachedPath };
     }
     const byteCount = await fileStore.getFileSize(cachedPath);
     checkFileSize(byteCount);
-    checkFilePrefix(prefix);
+    checkFilePrefix(await fileStore.readBytes(cachedPath, 0, PREFIX_LENGTH));
     return readSharedFile(await fileStore.readBytes(cachedPath, 0, byteCount));
-  }
-}
-
-async function copyToCache(file: ExternalFile): Promise<string> {
-  try {
-    return await file.copyToCache();
-  } catch (cause) {
-    const code = getErrorCode(cause) === 'storage_full' ? 'storage_full' : 'file_unreadable';
-    throw new AppError(code, `Copying ${file.name} to the cache failed`, { cause });
   }
 }
