@@ -30,7 +30,7 @@ test('the evidence leads to the curve of a failed rundown', async ({ app }) => {
   await app.pressButton(/See the evidence/);
   await app.selectRadio('NOKs');
   await app
-    .getControl('button', /^NOK · Angle high/)
+    .getControl('button', /Angle high.*rpm$/)
     .first()
     .click();
 

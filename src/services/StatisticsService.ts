@@ -76,9 +76,14 @@ export class StatisticsService {
     const bounds = getPeriodBounds(period, Date.now());
     // One transaction, so that a result stored meanwhile cannot make the figures disagree.
     return database.runTransaction(async transaction => {
-      const totals = await listTotals(transaction, toolSerial, bounds);
       const revisions = await listRevisions(transaction, toolSerial, bounds);
       const days = await listDayTotals(transaction, toolSerial, listChartDays(bounds));
+      // Only the part of the period before the charted days still has to be read.
+      const earlierBounds = { ...bounds, endAt: Math.min(...days.map(day => day.startAt)) };
+      const totals = [
+        ...(await listTotals(transaction, toolSerial, earlierBounds)),
+        ...days.filter(day => day.startAt >= bounds.startAt).flatMap(day => day.totals),
+      ];
       const latestPage = { order: 'newest_first', limit: 1 } as const;
       const [latestResult] = await listResults(transaction, { toolSerial }, latestPage);
       return {

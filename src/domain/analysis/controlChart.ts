@@ -4,6 +4,8 @@ import { computeControlLimits, type ControlLimits } from '@/domain/statistics';
 export const MIN_RUN_LENGTH = 9;
 /** Each bucket keeps two or three points, which is about one per dp of a phone's chart. */
 const MAX_BUCKET_COUNT = 120;
+/** Above the floating-point error of the mean, and far below any tool's resolution. */
+const ROUNDING_TOLERANCE = 1e-9;
 
 /** Nelson rules 1 and 2. A point that breaks both is `beyondLimit`. */
 export type Signal = 'beyondLimit' | 'run';
@@ -39,8 +41,8 @@ function applyNelsonRules(
   let aboveCount = 0;
   let belowCount = 0;
   const signals = values.map((value): Signal | null => {
-    aboveCount = value > centerLine ? aboveCount + 1 : 0;
-    belowCount = value < centerLine ? belowCount + 1 : 0;
+    aboveCount = value > centerLine + ROUNDING_TOLERANCE ? aboveCount + 1 : 0;
+    belowCount = value < centerLine - ROUNDING_TOLERANCE ? belowCount + 1 : 0;
     const runLength = aboveCount + belowCount;
     if (runLength === MIN_RUN_LENGTH) {
       runCount++;

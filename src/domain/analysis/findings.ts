@@ -89,7 +89,9 @@ function createFinding(
   }
 
   function isHealthyBefore(onsetAt: number): boolean {
-    const { cycleCount, nokCount } = countFailures(splitDays(onsetAt)[0], status);
+    const earlierDays = days.filter(day => day.startAt < onsetAt).reverse();
+    const precedingTotals = takeDays(earlierDays, RECENT_CYCLE_COUNT);
+    const { cycleCount, nokCount } = countFailures(precedingTotals, status);
     const expectedNokCount = cycleCount * nokRate;
     return expectedNokCount >= MIN_NOK_COUNT && nokCount < expectedNokCount / 2;
   }
