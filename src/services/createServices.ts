@@ -4,6 +4,7 @@ import { openDatabase } from '@/database/openDatabase';
 import type { Platform } from '@/platform/platform';
 
 import { AuditLogService } from './AuditLogService';
+import { CalibrationService } from './CalibrationService';
 import { BackupService } from './clone/BackupService';
 import { FactoryResetService } from './clone/FactoryResetService';
 import { RestoreService } from './clone/RestoreService';
@@ -47,6 +48,7 @@ export interface Services extends ServiceContext {
   sharedFileService: SharedFileService;
   toolRecordService: ToolRecordService;
   setupService: SetupService;
+  calibrationService: CalibrationService;
   auditLogService: AuditLogService;
   resultService: ResultService;
   curveService: CurveService;
@@ -80,6 +82,7 @@ export async function createServices(platform: Platform): Promise<Services> {
     sharedFileService: new SharedFileService(context),
     toolRecordService: new ToolRecordService(context),
     setupService: new SetupService(context),
+    calibrationService: new CalibrationService(context),
     auditLogService: new AuditLogService(context),
     resultService: new ResultService(context),
     curveService: new CurveService(context),
