@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { AuditLogScreen } from '@/screens/audit/AuditLogScreen';
+import { CalibrationHistoryScreen } from '@/screens/calibration/CalibrationHistoryScreen';
+import { CalibrationRecordScreen } from '@/screens/calibration/CalibrationRecordScreen';
+import { CalibrationScreen } from '@/screens/calibration/CalibrationScreen';
 import { BackupDetailScreen } from '@/screens/clone/BackupDetailScreen';
 import { CloneScreen } from '@/screens/clone/CloneScreen';
 import { ReplaceToolScreen } from '@/screens/clone/ReplaceToolScreen';
@@ -57,7 +60,7 @@ export function ToolStack(): ReactElement {
           <Stack.Screen name="FactoryReset" component={FactoryResetScreen} />
           <Stack.Screen name="GeneralSetup" component={GeneralSetupScreen} />
           <Stack.Screen name="Wifi" component={WifiScreen} />
-          <></>
+          <Stack.Screen name="Calibration" component={CalibrationScreen} />
         </Stack.Group>
       )}
       <Stack.Group navigationKey={isConnected ? 'connected' : 'disconnected'}>
@@ -71,7 +74,8 @@ export function ToolStack(): ReactElement {
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="PsetStatistics" component={PsetStatisticsScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
-        <></>
+        <Stack.Screen name="CalibrationHistory" component={CalibrationHistoryScreen} />
+        <Stack.Screen name="CalibrationRecord" component={CalibrationRecordScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

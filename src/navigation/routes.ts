@@ -47,6 +47,7 @@ export type ToolStackParamList = {
     RevisionKey & { period: Period; initialTab: MeasuredQuantity | 'nok' };
   Logs: ToolParams;
   CalibrationHistory: ToolParams;
+  CalibrationRecord: ToolParams & { runId: string };
   Snapshots: ToolParams;
   BackupDetail: { backupId: string };
   AuditLog: ToolParams;

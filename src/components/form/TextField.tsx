@@ -10,6 +10,8 @@ import { useFieldStyles } from './useFieldStyles';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
+  /** For a field whose column has a visible header. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
   value: string;
   /** A unit, a character count or a button. A string is shown as secondary text. */
   suffix?: ReactNode;
@@ -22,6 +24,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 /** A labelled input. Its return key moves to the next field unless `onSubmitEditing` is given. */
 export function TextField({
   label,
+  isLabelHidden = false,
   suffix,
   errorMessage,
   hasError = errorMessage !== undefined,
@@ -52,9 +55,11 @@ export function TextField({
 
   return (
     <View ref={containerRef} collapsable={false} style={styles.field}>
-      <AppText variant="label" color="secondaryText">
-        {label}
-      </AppText>
+      {!isLabelHidden && (
+        <AppText variant="label" color="secondaryText">
+          {label}
+        </AppText>
+      )}
       <View style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox]}>
         <TextInput
           ref={inputRef}

@@ -12,6 +12,7 @@ import { useConnectionStore } from '@/stores/useConnectionStore';
 import { GAP } from '@/theme/metrics';
 
 import { ActivePsetCard } from './components/ActivePsetCard';
+import { CalibrationCard } from './components/CalibrationCard';
 import { ExternalChangeBanner } from './components/ExternalChangeBanner';
 import { FirmwareBanner } from './components/FirmwareBanner';
 import { HomeTiles } from './components/HomeTiles';
@@ -43,10 +44,10 @@ export function ToolHomeScreen(): ReactElement {
         <FirmwareBanner />
         <ActivePsetCard />
         <View style={styles.cards}>
-          {/* Two to a line. */}
           <LiveResultsCard />
           <PsetsCard />
           <StatisticsCard />
+          <CalibrationCard />
         </View>
         <HomeTiles />
       </ScreenScrollView>

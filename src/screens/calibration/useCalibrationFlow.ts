@@ -1,0 +1,52 @@
+import { v4 as createUuid } from 'uuid';
+
+import { type CalibrationDraft, createCalibrationDraft } from '@/domain/calibrationDraft';
+import type { CalibrationRun } from '@/domain/calibrationRun';
+import type { ToolState } from '@/domain/tool';
+import type { CalibrationRecords } from '@/hooks/useCalibration';
+import { useDraft } from '@/hooks/useDraft';
+import { useServices } from '@/hooks/useServices';
+import { useConnectedTool } from '@/stores/useConnectionStore';
+import { useSettingsStore } from '@/stores/useSettingsStore';
+
+export interface CalibrationFlow {
+  tool: ToolState;
+  draft: CalibrationDraft;
+  /** The stored outcome of submitting the current readings. */
+  submittedRun: CalibrationRun | undefined;
+  updateDraft(changes: Partial<CalibrationDraft>): void;
+  discardDraft(): void;
+  submitRun(): Promise<void>;
+}
+
+/** The whole flow is one draft, so it continues at the same step after an unplug or a restart. */
+export function useCalibrationFlow({ runs, latestRun }: CalibrationRecords): CalibrationFlow {
+  const { calibrationService } = useServices();
+  const tool = useConnectedTool();
+  const settings = useSettingsStore(state => state);
+  const draftHandle = useDraft<CalibrationDraft>({
+    kind: 'calibration',
+    toolSerial: tool.info.serial,
+    itemId: '',
+  });
+  const draft = draftHandle.draft ?? createCalibrationDraft(tool.info, latestRun, settings);
+
+  function updateDraft(changes: Partial<CalibrationDraft>): void {
+    draftHandle.saveDraft({ ...draft, ...changes });
+  }
+
+  function submitRun(): Promise<void> {
+    const runId = createUuid();
+    updateDraft({ step: 'review', runId });
+    return calibrationService.submitRun(runId, tool, draft);
+  }
+
+  return {
+    tool,
+    draft,
+    submittedRun: runs.find(run => run.id === draft.runId),
+    updateDraft,
+    discardDraft: draftHandle.discardDraft,
+    submitRun,
+  };
+}

@@ -1,0 +1,159 @@
+import { screen } from '@testing-library/react-native';
+
+import { SimulatedTool } from '@dev/simulator/SimulatedTool';
+import {
+  fillField,
+  pressButton,
+  renderConnectedApp,
+  restartApp,
+  runExternalEvent,
+  selectRadio,
+} from '@test/support/app';
+import { enterReadings, openMeasureStep } from '@test/support/calibration';
+import { readAuditEntries } from '@test/support/services';
+
+async function renderMeasureStep(technicianName?: string) {
+  const context = await renderConnectedApp();
+  await openMeasureStep(technicianName);
+  return context;
+}
+
+async function renderWrittenStep(technicianName?: string) {
+  const context = await renderMeasureStep(technicianName);
+  await enterReadings(context.tool, [1.1, 1.1, 1.1]);
+  await pressButton('Review');
+  await pressButton('Write');
+  return context;
+}
+
+test.each([
+  [new Date(2026, 5, 14), 'Calibration, 156 days left, Due 14 Jun 2027'],
+  [new Date(2026, 0, 8), 'Calibration, 1 day late, Was due 8 Jan 2027'],
+])('Tool Home shows a calibration of %p as "%s"', async (date, expectedLabel) => {
+  const calibration = { calibrationFactor: 1, lastCalibratedAt: date.getTime() };
+
+  await renderConnectedApp(new SimulatedTool({ calibration }));
+
+  expect(screen.getByLabelText(expectedLabel)).toBeVisible();
+});
+
+test('measuring needs the serial and certificate of the reference', async () => {
+  await renderConnectedApp();
+  await pressButton(/^Calibration/);
+
+  await pressButton('Start measuring');
+
+  expect(screen.getAllByText('The record needs this to be traceable.')).toHaveLength(2);
+});
+
+test('Via controller on a direct connection says why it is refused', async () => {
+  await renderConnectedApp();
+  await pressButton(/^Calibration/);
+
+  await selectRadio('Via controller');
+
+  expect(screen.getByText('No controller in this connection')).toBeVisible();
+});
+
+test('factor and spread follow the typed readings', async () => {
+  const { tool } = await renderMeasureStep();
+
+  await enterReadings(tool, [1, 1.1]);
+
+  expect(screen.getByText('1.0500')).toBeVisible();
+  expect(screen.getByText('9.52%')).toBeVisible();
+});
+
+test('Review needs three readings', async () => {
+  const { tool } = await renderMeasureStep();
+  await enterReadings(tool, [1, 1]);
+
+  await pressButton('Review');
+
+  expect(screen.getByText('Take at least 3 readings.')).toBeVisible();
+});
+
+test('a sixth rundown adds no reading', async () => {
+  const { tool } = await renderMeasureStep();
+  await enterReadings(tool, [1, 1, 1, 1, 1]);
+
+  await runExternalEvent(() => tool.runRundown());
+
+  expect(screen.queryByLabelText('Reference 6')).toBeNull();
+});
+
+test('a rundown with a transducer fault adds no reading', async () => {
+  const { tool } = await renderMeasureStep();
+
+  await runExternalEvent(() => tool.runRundown('transducer_fault'));
+
+  expect(screen.queryByLabelText('Reference 1')).toBeNull();
+});
+
+test('Redo removes a reading from the calculation', async () => {
+  const { tool } = await renderMeasureStep();
+  await enterReadings(tool, [1.5, 1.1]);
+
+  await pressButton('Redo reading 1');
+
+  expect(screen.getByText('1.1000')).toBeVisible();
+});
+
+test('a reference with trailing text is an error', async () => {
+  const { tool } = await renderMeasureStep();
+  await runExternalEvent(() => tool.runRundown());
+
+  await fillField('Reference 1', '8,1x');
+
+  expect(screen.getByText('Enter a number, with no units or other text.')).toBeVisible();
+});
+
+test('readings survive an app restart', async () => {
+  const { phone, tool } = await renderMeasureStep();
+  await runExternalEvent(() => tool.runRundown());
+  await fillField('Reference 1', '8,125');
+
+  await restartApp(phone);
+  await pressButton('Connect');
+  await pressButton(/^Calibration/);
+
+  expect(screen.getByLabelText('Reference 1')).toHaveDisplayValue('8,125');
+});
+
+test('reviewing the same rejected readings twice audits them once', async () => {
+  const { phone, tool } = await renderMeasureStep();
+  await enterReadings(tool, [1.2, 1.2, 1.2]);
+
+  await pressButton('Review');
+  await pressButton('Edit readings');
+  await pressButton('Review');
+
+  expect(await readAuditEntries(phone)).toHaveLength(1);
+});
+
+test.each([
+  [[], 'Adjusted, not verified'],
+  [[1.01], 'Adjusted and verified'],
+  [[1.03], 'Adjusted, but the check failed'],
+])('as-left ratios %j give the record "%s"', async (ratios, expectedOutcome) => {
+  const { tool } = await renderWrittenStep();
+
+  await enterReadings(tool, ratios);
+  await pressButton(/^Finish/);
+
+  expect(screen.getByText(expectedOutcome)).toBeVisible();
+});
+
+test('the shared record escapes the user’s text', async () => {
+  const { phone } = await renderWrittenStep('<script>R&D</script>');
+  await pressButton('Finish without checking');
+
+  await pressButton('Share record');
+
+  expect(phone.sharedFiles).toMatchObject([
+    {
+      name: 'Calibration-record_24F01873_2027-01-09.html',
+      text: expect.stringContaining('<td>&lt;script&gt;R&amp;D&lt;/script&gt;</td>'),
+    },
+  ]);
+});
