@@ -1,16 +1,8 @@
-export const HELP_TOPICS = [
-  'connect',
-  'liveResults',
-  'psets',
-  'library',
-  'setup',
-  'clone',
-  'calibration',
-  'firmware',
-  'statistics',
-  'logs',
-  'audit',
-  'errorCodes',
+export const HELP_GROUPS = [
+  { name: 'start', topics: ['connect', 'liveResults', 'errorCodes'] },
+  { name: 'program', topics: ['psets', 'library', 'setup'] },
+  { name: 'maintain', topics: ['clone', 'calibration', 'firmware'] },
+  { name: 'records', topics: ['statistics', 'logs', 'audit'] },
 ] as const;
 
-export type HelpTopic = (typeof HELP_TOPICS)[number];
+export type HelpTopic = (typeof HELP_GROUPS)[number]['topics'][number];
