@@ -12,6 +12,7 @@ import type { SharedContent } from '@/domain/library/sharedFile';
 import type { Period } from '@/domain/period';
 import type { ResultKey } from '@/domain/result';
 import type { MeasuredQuantity } from '@/domain/results/limits';
+import type { LogKind, LogRetrieval } from '@/domain/toolLog';
 
 interface ToolParams {
   toolSerial: string;
@@ -46,6 +47,7 @@ export type ToolStackParamList = {
   PsetStatistics: ToolParams &
     RevisionKey & { period: Period; initialTab: MeasuredQuantity | 'nok' };
   Logs: ToolParams;
+  LogViewer: { retrieval: LogRetrieval; initialKind: LogKind };
   CalibrationHistory: ToolParams;
   CalibrationRecord: ToolParams & { runId: string };
   Snapshots: ToolParams;
@@ -68,6 +70,7 @@ export type SettingsStackParamList = {
   Account: undefined;
   FirmwareDownloads: undefined;
   Help: undefined;
+  HelpArticle: RootStackParamList['HelpArticle'];
   About: undefined;
 };
 

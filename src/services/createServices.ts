@@ -19,6 +19,8 @@ import { FirmwareDownloadService } from './firmware/FirmwareDownloadService';
 import { FirmwareFileService } from './firmware/FirmwareFileService';
 import { UpgradeService } from './firmware/UpgradeService';
 import { KeepAwakeService } from './KeepAwakeService';
+import { LogFileService } from './logs/LogFileService';
+import { LogRetrievalService } from './logs/LogRetrievalService';
 import { PsetService } from './PsetService';
 import { CurveService } from './results/CurveService';
 import { ResultService } from './results/ResultService';
@@ -43,6 +45,8 @@ export interface Services extends ServiceContext {
   firmwareFileService: FirmwareFileService;
   firmwareDownloadService: FirmwareDownloadService;
   upgradeService: UpgradeService;
+  logFileService: LogFileService;
+  logRetrievalService: LogRetrievalService;
   psetService: PsetService;
   virtualPsetService: VirtualPsetService;
   sharedFileService: SharedFileService;
@@ -61,6 +65,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const accountService = await AccountService.load(context);
   const firmwareFileService = new FirmwareFileService(context);
   const backupService = new BackupService(context);
+  const logFileService = new LogFileService(context);
   const services: Services = {
     ...context,
     accountService,
@@ -77,6 +82,8 @@ export async function createServices(platform: Platform): Promise<Services> {
       firmwareFileService,
     ),
     upgradeService: new UpgradeService(context, firmwareFileService),
+    logFileService,
+    logRetrievalService: new LogRetrievalService(context, logFileService),
     psetService: new PsetService(context),
     virtualPsetService: new VirtualPsetService(context),
     sharedFileService: new SharedFileService(context),
