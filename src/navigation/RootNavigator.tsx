@@ -5,6 +5,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useNokVibration } from '@/hooks/useNokVibration';
 import { useServiceNotices } from '@/hooks/useServiceNotices';
 import { ErrorCodeDetailScreen } from '@/screens/errorCodes/ErrorCodeDetailScreen';
+import { HelpArticleScreen } from '@/screens/help/HelpArticleScreen';
 import { ImportPreviewScreen } from '@/screens/library/ImportPreviewScreen';
 import { createNavigationTheme } from '@/theme/libraryThemes';
 import { usePalette } from '@/theme/usePalette';
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ErrorCodeDetail" component={ErrorCodeDetailScreen} />
+        <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
         <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
       </Stack.Navigator>
     </NavigationContainer>

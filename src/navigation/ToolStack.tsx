@@ -15,6 +15,8 @@ import { ConnectScreen } from '@/screens/connect/ConnectScreen';
 import { FactoryResetScreen } from '@/screens/factoryReset/FactoryResetScreen';
 import { FirmwareScreen } from '@/screens/firmware/FirmwareScreen';
 import { ToolHomeScreen } from '@/screens/home/ToolHomeScreen';
+import { LogsScreen } from '@/screens/logs/LogsScreen';
+import { LogViewerScreen } from '@/screens/logs/LogViewerScreen';
 import { PsetEditorScreen } from '@/screens/psetEditor/PsetEditorScreen';
 import { LoadFromLibraryScreen } from '@/screens/psetList/LoadFromLibraryScreen';
 import { PsetListScreen } from '@/screens/psetList/PsetListScreen';
@@ -73,6 +75,8 @@ export function ToolStack(): ReactElement {
         <Stack.Screen name="BackupDetail" component={BackupDetailScreen} />
         <Stack.Screen name="Statistics" component={StatisticsScreen} />
         <Stack.Screen name="PsetStatistics" component={PsetStatisticsScreen} />
+        <Stack.Screen name="Logs" component={LogsScreen} />
+        <Stack.Screen name="LogViewer" component={LogViewerScreen} />
         <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         <Stack.Screen name="CalibrationHistory" component={CalibrationHistoryScreen} />
         <Stack.Screen name="CalibrationRecord" component={CalibrationRecordScreen} />
