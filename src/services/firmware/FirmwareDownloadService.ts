@@ -44,7 +44,7 @@ export class FirmwareDownloadService {
     try {
       await this.checkServerAccess(url);
       await fileStore.createDirectory(this.downloadDirectory);
-      this.checkStatusCode(await this.fetchFile(listedFirmware, packagePath, abortController));
+      this.checkStatusCode(url, await this.fetchFile(listedFirmware, packagePath, abortController));
       if ((await fileStore.computeSha256(packagePath)) !== sha256) {
         throw new AppError('firmware_corrupt', `The SHA-256 of ${url} is not the listed ${sha256}`);
       }
@@ -104,9 +104,11 @@ export class FirmwareDownloadService {
     }
   }
 
-  private checkStatusCode(statusCode: number): void {
+  private checkStatusCode(url: string, statusCode: number): void {
     const message = `The download's status is ${statusCode}, expected ${HttpStatusCode.Ok}`;
-    if (statusCode === HttpStatusCode.Unauthorized) {
+    // A 401 from another origin, which received no token, says nothing about the session.
+    const wasTokenSent = 'Authorization' in this.accountService.getAuthorizationHeaders(url);
+    if (statusCode === HttpStatusCode.Unauthorized && wasTokenSent) {
       this.accountService.expireSession();
       throw new AppError('session_expired', message);
     }
