@@ -96,9 +96,9 @@ describe('wording', () => {
     expect(screen.getByText('Firmware 2.3.0 installed')).toBeVisible();
   });
 
-  test('an interrupted upgrade says how far it got', async () => {
+  test('the collapsed row of an interrupted upgrade says how far it got', async () => {
     const detail = { ...AUDIT_DETAILS.upgrade, sentPercent: 62 };
-    await openAuditLog([{ detail, failureCode: 'upgrade_interrupted' }]);
+    await openAuditLog([{ detail, failureCode: 'upgrade_interrupted' }, {}]);
 
     expect(screen.getByText('14:32 · unplugged at 62%')).toBeVisible();
   });
