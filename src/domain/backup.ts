@@ -75,3 +75,12 @@ export function findBackupIncompatibility(
     .filter(({ issues }) => issues.length > 0);
   return failingSlots.length > 0 ? { reason: 'ranges', failingSlots } : null;
 }
+
+/** Both groups keep the order of `backups`. */
+export function groupByCompatibility(
+  backups: Backup[],
+  toolInfo: ToolInfo,
+): Record<'compatible' | 'incompatible', Backup[]> {
+  const compatible = backups.filter(backup => !findBackupIncompatibility(backup, toolInfo));
+  return { compatible, incompatible: backups.filter(backup => !compatible.includes(backup)) };
+}

@@ -1,6 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
-import type { Backup, NamedBackup } from '@/domain/backup';
+import { type Backup, groupByCompatibility, type NamedBackup } from '@/domain/backup';
+import type { ToolInfo } from '@/domain/tool';
 
 import { useServices } from './useServices';
 
@@ -25,12 +27,20 @@ export function useSnapshots(toolSerial: string): UseQueryResult<Backup[]> {
   });
 }
 
-/** For each tool other than `spareSerial`, the snapshot that a replacement starts from. */
-export function useReplacementSnapshots(spareSerial: string): UseQueryResult<Backup[]> {
+/** For each other tool, the snapshot that a replacement starts from. Those that fit come first. */
+export function useReplacementSnapshots(spareInfo: ToolInfo): UseQueryResult<Backup[]> {
   const { snapshotService } = useServices();
+  const selectCandidates = useCallback(
+    (snapshots: Backup[]) => {
+      const candidates = snapshots.filter(snapshot => snapshot.sourceSerial !== spareInfo.serial);
+      const { compatible, incompatible } = groupByCompatibility(candidates, spareInfo);
+      return [...compatible, ...incompatible];
+    },
+    [spareInfo],
+  );
   return useQuery({
     queryKey: ['backups', 'replacements'],
     queryFn: () => snapshotService.listReplacementSnapshots(),
-    select: snapshots => snapshots.filter(snapshot => snapshot.sourceSerial !== spareSerial),
+    select: selectCandidates,
   });
 }

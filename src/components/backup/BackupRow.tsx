@@ -12,11 +12,13 @@ import { useBackupText } from './useBackupText';
 interface BackupRowProps {
   backup: Backup;
   titleAccessory?: ReactNode;
+  /** Below the subtitle. */
+  children?: ReactNode;
   onPress(): void;
 }
 
 /** A backup or snapshot with its menu, tagged if it does not fit the connected tool. */
-export function BackupRow({ backup, ...rowProps }: BackupRowProps): ReactElement {
+export function BackupRow({ backup, children, ...rowProps }: BackupRowProps): ReactElement {
   const getBackupText = useBackupText();
   const { openMenu, isBusy } = useBackupMenu(backup);
   return (
@@ -28,6 +30,7 @@ export function BackupRow({ backup, ...rowProps }: BackupRowProps): ReactElement
       aria-busy={isBusy}
       onOpenMenu={openMenu}
     >
+      {children}
       <IncompatibilityTag backup={backup} />
     </ListRow>
   );

@@ -38,14 +38,16 @@ export function ToolSearchList<Item>({
   );
   const matches = searchItems(searchText);
   const itemCount = query.data?.length ?? 0;
+  const isSearchable = itemCount >= MIN_SEARCHABLE_ITEM_COUNT;
 
   return (
     <ScreenList
       header={
-        itemCount > 0 && (
+        itemCount > 0 &&
+        (introduction || isSearchable) && (
           <>
             {introduction}
-            {itemCount >= MIN_SEARCHABLE_ITEM_COUNT && (
+            {isSearchable && (
               <SearchField
                 placeholder={t('recent.search')}
                 value={searchText}

@@ -13,7 +13,7 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { type Backup, findBackupIncompatibility } from '@/domain/backup';
+import { type Backup, groupByCompatibility } from '@/domain/backup';
 import type { ToolInfo } from '@/domain/tool';
 import { useBackups } from '@/hooks/useBackups';
 import type { ToolNavigation } from '@/navigation/routes';
@@ -91,11 +91,10 @@ function RestoreRow({ backup, section, isFirst, isLast }: RestoreItem): ReactEle
 }
 
 function createItems(backups: Backup[], info: ToolInfo): RestoreItem[] {
-  const compatibleBackups = backups.filter(backup => !findBackupIncompatibility(backup, info));
-  const otherBackups = backups.filter(backup => !compatibleBackups.includes(backup));
+  const { compatible, incompatible } = groupByCompatibility(backups, info);
   return [
-    ...createSectionItems('compatible', compatibleBackups),
-    ...createSectionItems('incompatible', otherBackups),
+    ...createSectionItems('compatible', compatible),
+    ...createSectionItems('incompatible', incompatible),
   ];
 }
 

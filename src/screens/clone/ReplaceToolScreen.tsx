@@ -21,7 +21,7 @@ import { useConnectedTool } from '@/stores/useConnectionStore';
 export function ReplaceToolScreen(): ReactElement {
   const { t } = useTranslation('clone');
   const { navigate } = useNavigation<ToolNavigation>();
-  const query = useReplacementSnapshots(useConnectedTool().info.serial);
+  const query = useReplacementSnapshots(useConnectedTool().info);
 
   return (
     <Screen header={<CloneHeader title={t('replace.title')} />}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupRow } from '@/components/backup/BackupRow';
+import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { EmptyState } from '@/components/common/EmptyState';
 import { HelpButton } from '@/components/common/HelpButton';
@@ -16,10 +17,13 @@ import { useSnapshots } from '@/hooks/useBackups';
 import { useToolRecord } from '@/hooks/useTools';
 import type { ToolScreenProps } from '@/navigation/routes';
 
+import { useDescribeSnapshotChange } from './useDescribeSnapshotChange';
+
 export function SnapshotsScreen({ route, navigation }: ToolScreenProps<'Snapshots'>): ReactElement {
   const { t } = useTranslation('clone');
   const { toolSerial } = route.params;
   const toolRecord = useToolRecord(toolSerial);
+  const describeSnapshotChange = useDescribeSnapshotChange();
   const query = useSnapshots(toolSerial);
   const snapshots = query.data ?? [];
   const explanation = t('snapshots.explanation', { limit: MAX_SNAPSHOTS_PER_TOOL });
@@ -43,7 +47,11 @@ export function SnapshotsScreen({ route, navigation }: ToolScreenProps<'Snapshot
               backup={item}
               titleAccessory={index === 0 && <Tag tone="ok" label={t('snapshots.latest')} />}
               onPress={() => navigation.navigate('BackupDetail', { backupId: item.id })}
-            />
+            >
+              <AppText variant="detail">
+                {describeSnapshotChange(item, snapshots[index + 1])}
+              </AppText>
+            </BackupRow>
           </ListCardItem>
         )}
         ListEmptyComponent={

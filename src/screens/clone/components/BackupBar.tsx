@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
@@ -17,6 +17,8 @@ export function BackupBar(): ReactElement {
   const { promptText, showToast } = useOverlay();
   const { formatDate } = useFormatters();
   const tool = useConnectedTool();
+  // Offered again after a failure, so that it need not be typed twice.
+  const [unsavedName, setUnsavedName] = useState<string | null>(null);
 
   const backUp = useAction(async () => {
     const source = { toolName: getToolName(tool), date: formatDate(Date.now()) };
@@ -24,12 +26,14 @@ export function BackupBar(): ReactElement {
       title: t('backup.promptTitle'),
       subtitle: t('backup.promptMessage'),
       label: t('backup.nameLabel'),
-      initialValue: t('backup.defaultName', source),
+      initialValue: unsavedName ?? t('backup.defaultName', source),
       maxLength: MAX_BACKUP_NAME_LENGTH,
       confirmLabel: t('common:save'),
     });
     if (name !== undefined) {
+      setUnsavedName(name);
       const backup = await backupService.backUpTool(tool.info.serial, name);
+      setUnsavedName(null);
       showToast(t('backup.saved', { name: backup.name }));
     }
   });

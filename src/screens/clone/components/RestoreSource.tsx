@@ -12,6 +12,7 @@ import { useOverlay } from '@/components/overlay/useOverlay';
 import { type Backup, getSourceToolName } from '@/domain/backup';
 import { useSnapshots } from '@/hooks/useBackups';
 import type { ToolScreenProps } from '@/navigation/routes';
+import { useDescribeSnapshotChange } from '@/screens/clone/useDescribeSnapshotChange';
 
 /** Says which backup or snapshot the values come from. */
 export function RestoreSource({ backup }: { backup: Backup }): ReactElement {
@@ -35,6 +36,7 @@ function SnapshotSource({ snapshot }: { snapshot: Backup }): ReactElement {
   const navigation = useNavigation<ToolScreenProps<'Restore'>['navigation']>();
   const { selectOption } = useOverlay();
   const getBackupText = useBackupText();
+  const describeSnapshotChange = useDescribeSnapshotChange();
   const snapshots = useSnapshots(snapshot.sourceSerial).data ?? [];
   const [latestSnapshot] = snapshots;
   const isLatest = latestSnapshot?.id === snapshot.id;
@@ -45,9 +47,10 @@ function SnapshotSource({ snapshot }: { snapshot: Backup }): ReactElement {
       title: t('review.chooseSnapshot'),
       subtitle: getSourceToolName(snapshot),
       selectedValue: snapshot.id,
-      options: snapshots.map(option => {
+      options: snapshots.map((option, index) => {
         const { title, subtitle } = getBackupText(option);
-        return { value: option.id, label: title, description: subtitle };
+        const change = describeSnapshotChange(option, snapshots[index + 1]);
+        return { value: option.id, label: title, description: `${subtitle}\n${change}` };
       }),
     });
     if (backupId !== undefined) {

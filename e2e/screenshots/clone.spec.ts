@@ -1,0 +1,174 @@
+import { reviewReplacement, swapTool, unplugTools } from '../support/clone';
+import type { PreviewApp } from '../support/PreviewApp';
+import { captureScreen, captureState } from '../support/screenshots';
+
+/** Goes from Tool Home to Clone, and backs the tool up. */
+async function takeBackup(app: PreviewApp, name: string) {
+  await app.pressButton('Clone');
+  await app.pressButton('Backup');
+  await app.fillField('Backup name', name);
+  await app.pressButton('Save');
+  const toast = app.getText('saved to the Library');
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
+}
+
+async function reconnectAfterExternalChange(app: PreviewApp) {
+  await app.openConnectedApp();
+  await app.pressButton('Disconnect');
+  await app.page.evaluate(() => {
+    const [tool] = preview.scenario.tools;
+    const changedValues = { torqueTarget: 13.5, torqueMax: 15 };
+    tool.writePsetElsewhere(3, { ...tool.findPset(3)!, ...changedValues });
+    tool.writePsetElsewhere(8, null);
+    tool.configureElsewhere({ setup: { ...tool.getConfiguration().setup, buzzer: false } });
+  });
+  await app.connectTool();
+}
+
+async function openReplacementReview(app: PreviewApp) {
+  await app.openConnectedApp();
+  await swapTool(app, 'spare');
+  await reviewReplacement(app);
+  await app.waitForText('What changes on this tool');
+}
+
+captureScreen('clone', async app => {
+  await app.openConnectedApp();
+  await swapTool(app, 'otherFamily');
+  await takeBackup(app, 'Chassis line 2, week 1');
+  await swapTool(app, 'doorLine');
+  await takeBackup(app, 'Door line 3, night shift');
+});
+
+captureState('clone-empty', async app => {
+  await app.openConnectedApp();
+  await app.pressButton('Clone');
+  await app.waitForText('No backups to restore');
+});
+
+captureState('clone-error', async app => {
+  await app.openConnectedApp();
+  await app.page.evaluate(() => {
+    preview.platform.database.faults.failingPattern = /name IS NOT NULL/;
+  });
+  await app.pressButton('Clone');
+  await app.waitForText('Retry');
+});
+
+captureScreen('clone-backup-detail', async app => {
+  await app.openConnectedApp();
+  await takeBackup(app, 'Door line 3, night shift');
+  await app.pressButton('Back');
+  await app.openTab('Library');
+  await app.pressButton(/^Door line 3, night shift/);
+  await app.waitForText('Taken');
+});
+
+captureScreen('clone-replace-tool', async app => {
+  await app.openConnectedApp();
+  await swapTool(app, 'otherFamily');
+  await swapTool(app, 'smallerModel');
+  await swapTool(app, 'spare');
+  await app.pressButton('Clone');
+  await app.pressButton(/^Replace a tool/);
+  await app.waitForText('Which tool is being replaced?');
+});
+
+captureState('clone-replace-tool-empty', async app => {
+  await app.openConnectedApp();
+  await app.pressButton('Clone');
+  await app.pressButton(/^Replace a tool/);
+  await app.waitForText('No other tool to copy from');
+});
+
+captureScreen('restore-review', openReplacementReview);
+
+captureState('restore-password-missing', async app => {
+  await openReplacementReview(app);
+  await app.getControl('switch', /^Also restore Wi-Fi/).click();
+  await app.pressButton('Replace tool');
+  await app.waitForText('Enter the network’s password.');
+});
+
+captureState('restore-earlier-snapshot', async app => {
+  await reconnectAfterExternalChange(app);
+  await app.pressButton(/^Changed since last connection/);
+  await app.pressButton('Restore snapshot');
+  await app.waitForText('What changes on this tool');
+});
+
+captureState('restore-running', async app => {
+  await openReplacementReview(app);
+  await app.page.evaluate(() => {
+    const { usb, tools } = preview.scenario;
+    const spare = tools[1];
+    spare.onChange(() => usb.faults.suppressReplies(spare.getConfiguration().psets.length > 0));
+  });
+  await app.pressButton('Replace tool');
+  await app.waitForText('7 of 7 Psets sent.');
+});
+
+captureScreen('restore-done', async app => {
+  await openReplacementReview(app);
+  await app.pressButton('Replace tool');
+  await app.waitForText('Restored and verified');
+});
+
+captureScreen('restore-incompatible', async app => {
+  await app.openConnectedApp();
+  await swapTool(app, 'smallerModel');
+  await reviewReplacement(app);
+  await app.waitForText('Incompatible tool');
+});
+
+captureState('home-changed-elsewhere', reconnectAfterExternalChange);
+
+captureScreen('home-changed-elsewhere-sheet', async app => {
+  await reconnectAfterExternalChange(app);
+  await app.pressButton(/^Changed since last connection/);
+  await app.waitForText('Keep changes');
+});
+
+captureScreen('snapshots', async app => {
+  await reconnectAfterExternalChange(app);
+  await app.pressButton('Clone');
+  await app.pressButton(/^Snapshots/);
+  await app.waitForText('Latest');
+});
+
+captureState('connect-recent-tools', async app => {
+  await app.openConnectedApp();
+  await app.pressButton('Disconnect');
+  await unplugTools(app);
+  await app.waitForText('Recent tools');
+});
+
+captureState('recent-tools', async app => {
+  await app.openConnectedApp();
+  await swapTool(app, 'otherFamily');
+  await swapTool(app, 'smallerModel');
+  await swapTool(app, 'spare');
+  await unplugTools(app);
+  await app.pressButton('Show all 4');
+});
+
+captureScreen('recent-tool', async app => {
+  await app.openConnectedApp();
+  await unplugTools(app);
+  await app.pressButton(/^Door line 3/);
+  await app.waitForText('Stored on this device');
+});
+
+captureScreen('factory-reset', async app => {
+  await app.openConnectedApp();
+  await app.pressButton('Factory Reset');
+  await app.waitForText('Erased');
+});
+
+captureState('factory-reset-word-missing', async app => {
+  await app.openConnectedApp();
+  await app.pressButton('Factory Reset');
+  await app.pressButton('Reset tool');
+  await app.waitForText('Type RESET in capital letters.');
+});
