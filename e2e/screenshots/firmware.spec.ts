@@ -146,7 +146,7 @@ captureScreen('firmware-interrupted', async app => {
 
 captureState('firmware-installed', async app => {
   await installFirmware(app);
-  await app.waitForText('Its Psets and calibration are unchanged');
+  await app.waitForText('Psets unchanged');
 });
 
 captureState('firmware-changed-settings', async app => {

@@ -126,6 +126,31 @@ describe('an upgrade', () => {
     expect(screen.getByText(/From 1.000 to 1.050/)).toBeVisible();
   });
 
+  test('that changed a Pset offers the snapshot, which brings the Pset back', async () => {
+    const { tool } = await renderCheckStep();
+    const originalPset = tool.findPset(1);
+    tool.faults.alterPsetOnUpgrade(1);
+    await installFirmware();
+
+    await pressButton('Restore snapshot');
+    await pressButton('Restore');
+    await pressButton('Restore');
+
+    expect(tool.findPset(1)).toEqual(originalPset);
+  });
+
+  test('whose tool never returns ends with instructions, and then on Connect', async () => {
+    const { phone } = await renderCheckStep();
+    phone.usb.faults.skipEnumeration();
+    await installFirmware();
+
+    await advanceTime(90_000);
+    expect(screen.getByText(/Unplug the cable, refit the battery/)).toBeVisible();
+
+    await pressButton('Close');
+    expect(screen.getByText('Plug in tool')).toBeVisible();
+  });
+
   test('that the tool reverted can be tried again', async () => {
     const { tool } = await renderCheckStep();
     tool.faults.revertFirmware();
@@ -224,7 +249,7 @@ describe('a tool that another phone left in its bootloader', () => {
     await pressButton('Install');
     await advanceTime(REBOOT_DURATION_MS);
 
-    expect(screen.getByText(/has restarted. Check its Psets and calibration/)).toBeVisible();
+    expect(screen.getByText(/Check its Psets and calibration/)).toBeVisible();
   });
 
   test('can return to the recovery after Back', async () => {

@@ -10,10 +10,11 @@ import { useConnectionStore } from '@/stores/useConnectionStore';
 import { useUpgradeStore } from '@/stores/useFirmwareStore';
 
 import { CheckStep } from './components/CheckStep';
+import { FailureStep } from './components/FailureStep';
 import { FileStep } from './components/FileStep';
 import { InterruptedStep } from './components/InterruptedStep';
-import { FailureStep, SuccessStep } from './components/OutcomeSteps';
 import { RunningStep } from './components/RunningStep';
+import { SuccessStep } from './components/SuccessStep';
 
 /** The route outlives the connection, which ends at each of an upgrade's reboots. */
 export function FirmwareScreen({ navigation }: ToolScreenProps<'Firmware'>): ReactElement | null {
