@@ -40,9 +40,11 @@ async function renderCheckStep(options?: PackageOptions, tool?: SimulatedTool) {
   return app;
 }
 
+/** Renders after each of the two reboots. */
 async function installFirmware() {
   await pressButton('Install 2.5.0');
-  await advanceTime(2 * REBOOT_DURATION_MS);
+  await advanceTime(REBOOT_DURATION_MS);
+  await advanceTime(REBOOT_DURATION_MS);
 }
 
 describe('an upgrade', () => {
@@ -133,7 +135,6 @@ describe('an upgrade', () => {
     await installFirmware();
 
     await pressButton('Restore snapshot');
-    await pressButton('Restore');
     await pressButton('Restore');
 
     expect(tool.findPset(1)).toEqual(originalPset);
