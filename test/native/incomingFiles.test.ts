@@ -86,3 +86,13 @@ test('copies an Android file from its content URI', async () => {
 
   expect(files.get(await file.copyToCache())?.toString()).toBe('{}');
 });
+
+test('keeps only the copy of an iOS file that the caller deletes', async () => {
+  const { files, fileSystem } = createFakeFileSystem({ '/Inbox/a.json': '{}' });
+  const claimFile = createInboxClaimer(createFileStore(fileSystem));
+  const file = (await claimFile('file:///Inbox/a.json')) as ExternalFile;
+
+  const cachedPath = await file.copyToCache();
+
+  expect([...files.keys()]).toEqual([cachedPath]);
+});

@@ -33,9 +33,11 @@ export function createInboxClaimer(fileStore: FileStore): FileClaimer {
       // An earlier claim moved the file.
       return null;
     }
-    return createExternalFile(fileStore, claimedPath, {
+    return {
       name: inboxPath.slice(inboxPath.lastIndexOf('/') + 1),
       byteCount: await fileStore.getFileSize(claimedPath),
-    });
+      // It is already in the cache. The caller would delete only a second copy.
+      copyToCache: async () => claimedPath,
+    };
   };
 }
