@@ -25,7 +25,7 @@ async function scrollToHeading(app: PreviewApp, name: string) {
 
 captureScreen('statistics', openStatistics);
 
-captureScreen('statistics-usage', async app => {
+captureState('statistics-usage', async app => {
   await openStatistics(app);
   await scrollToHeading(app, 'Service');
 });
@@ -45,8 +45,7 @@ captureState('statistics-nok-rundowns', async app => {
 captureState('statistics-30-days', async app => {
   await openStatistics(app);
   await app.selectRadio('30 days');
-  await app.selectRadio('Angle');
-  await scrollToHeading(app, 'Angle control chart');
+  await scrollToHeading(app, 'NOK reasons of Pset 3');
 });
 
 captureState('statistics-pset-sheet', async app => {
@@ -71,6 +70,32 @@ captureState('statistics-preliminary', async app => {
   await openUnusedTool(app);
   await runRundowns(app, 45);
   await app.waitForText('0 NOK of 45');
+});
+
+captureState('statistics-versions', async app => {
+  await openStatistics(app);
+  await app.page.evaluate(() => {
+    const [tool] = preview.scenario.tools;
+    tool.writePsetElsewhere(3, { ...tool.findPset(3)!, torqueMax: 13.5 });
+  });
+  await runRundowns(app, 5);
+  await app.pressButton(/Choose a version/);
+});
+
+captureState('statistics-calibration-mark', async app => {
+  await openUnusedTool(app);
+  await runRundowns(app, 20);
+  await app.waitForText('0 NOK of 20');
+  await app.page.evaluate(() => preview.scenario.tools[0].calibrateElsewhere(1.016));
+  await runRundowns(app, 30);
+  await app.waitForText(/^Calibrated/);
+  await scrollToHeading(app, 'Torque control chart');
+});
+
+captureState('statistics-multi-step', async app => {
+  await openStatistics(app);
+  await app.pressButton(/^5 · Seal plate/);
+  await app.selectRadio('Angle');
 });
 
 captureState('statistics-loading', app =>

@@ -19,6 +19,7 @@ import { type Action, useAction } from './useAction';
 import { useFormatters } from './useFormatters';
 import { useIsWideLayout } from './useIsWideLayout';
 import { useServices } from './useServices';
+import { useToolRecord } from './useTools';
 
 export function usePeriodOverview(
   toolSerial: string,
@@ -51,8 +52,11 @@ export function useRevisionAnalysis(
   quantity: MeasuredQuantity,
 ): UseQueryResult<RevisionAnalysis> {
   const { statisticsService } = useServices();
+  // In the key, because a new calibration changes the analysis without adding a result.
+  const lastCalibratedAt = useToolRecord(scope.toolSerial)?.lastCalibratedAt;
+  const inputs = { ...getRevisionKey(revision), limits: revision.limits, lastCalibratedAt };
   return useQuery({
-    queryKey: ['results', 'analysis', scope, getRevisionKey(revision), revision.limits, quantity],
+    queryKey: ['results', 'analysis', scope, quantity, inputs],
     queryFn: () => statisticsService.analyzeRevision(scope, revision, quantity),
     subscribed: useIsFocused(),
     // Comparing the data with its previous version would visit the time of every rundown.

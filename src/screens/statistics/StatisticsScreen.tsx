@@ -11,7 +11,7 @@ import type { RevisionKey } from '@/domain/analysis/revision';
 import { selectRevision } from '@/domain/analysis/totals';
 import type { Period } from '@/domain/period';
 import type { MeasuredQuantity } from '@/domain/results/limits';
-import { usePeriodOverview } from '@/hooks/useStatistics';
+import { usePeriodOverview, useToolHealth } from '@/hooks/useStatistics';
 import { useToolRecord } from '@/hooks/useTools';
 import type { ToolScreenProps } from '@/navigation/routes';
 import type { PeriodOverview } from '@/services/StatisticsService';
@@ -42,6 +42,13 @@ export function StatisticsScreen({
   const connectedTool = useToolIfConnected();
   const tool = connectedTool?.info.serial === toolSerial ? connectedTool : null;
   const overviewQuery = usePeriodOverview(toolSerial, period);
+  const healthQuery = useToolHealth(toolSerial);
+  // A failed health query must show as an error, since no finding would mean that all is well.
+  const contentQuery = {
+    data: healthQuery.data && overviewQuery.data,
+    error: overviewQuery.error ?? healthQuery.error,
+    refetch: () => Promise.all([overviewQuery.refetch(), healthQuery.refetch()]),
+  };
 
   function openRevision(
     { psetSlot, psetRevision }: RevisionKey,
@@ -96,9 +103,9 @@ export function StatisticsScreen({
       <ScreenScrollView>
         <CountersCard toolRecord={toolRecord} periodCounts={overviewQuery.data} />
         {tool && <RecordingNotice />}
-        <FindingLinks toolSerial={toolSerial} />
+        <FindingLinks toolSerial={toolSerial} findings={healthQuery.data?.findings ?? []} />
         <PeriodChips period={period} onChange={setPeriod} />
-        <QueryContent query={overviewQuery}>{renderOverview}</QueryContent>
+        <QueryContent query={contentQuery}>{renderOverview}</QueryContent>
         <LossRecordBanner toolSerial={toolSerial} />
         <ServiceCard tool={tool} />
       </ScreenScrollView>

@@ -8,7 +8,11 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Tag } from '@/components/common/Tag';
 import { MIN_RUN_LENGTH } from '@/domain/analysis/controlChart';
-import { MIN_CONTROL_CHART_COUNT, type SampleAnalysis } from '@/domain/analysis/sampleAnalysis';
+import {
+  frameControlChart,
+  MIN_CONTROL_CHART_COUNT,
+  type SampleAnalysis,
+} from '@/domain/analysis/sampleAnalysis';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useResultTexts } from '@/hooks/useResultTexts';
 import { useStatisticsTexts } from '@/screens/statistics/useStatisticsTexts';
@@ -52,6 +56,11 @@ export function ControlChartCard({
     center: formatMeasurement(quantity, chart.centerLine),
     upper: formatMeasurement(quantity, chart.upperControlLimit),
   };
+  const [low, high] = frameControlChart(sample, chart);
+  const psetLimits = (['max', 'min'] as const).flatMap(name => {
+    const value = sample.limits[name];
+    return value !== null && value >= low && value <= high ? { name, value } : [];
+  });
   const events = calibrationTimes.map<ChartEvent>(at => ({
     at,
     color: 'ok',
@@ -75,7 +84,9 @@ export function ControlChartCard({
         }
       />
       <IndividualsChart
-        sample={sample}
+        quantity={quantity}
+        yDomain={[low, high]}
+        limitValues={psetLimits.map(limit => limit.value)}
         chart={chart}
         times={times}
         events={events}
@@ -84,6 +95,14 @@ export function ControlChartCard({
       <View style={styles.legend}>
         {events.map(({ at, color, label }) => (
           <LegendRow key={at} icon="flag-triangle" color={color} label={label} />
+        ))}
+        {psetLimits.map(({ name, value }) => (
+          <LegendRow
+            key={name}
+            icon="dots-horizontal"
+            color="nok"
+            label={t(`psetLimit.${name}`, { value: formatMeasurement(quantity, value) })}
+          />
         ))}
         <LegendRow icon="square-rounded" color="infoTint" label={t('controlLimits', limitTexts)} />
         <LegendRow

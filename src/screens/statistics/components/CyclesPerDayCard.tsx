@@ -16,10 +16,14 @@ import { TEXT_VARIANTS } from '@/theme/typography';
 import { createStylesHook, usePalette } from '@/theme/usePalette';
 
 const DAYS_PER_WEEK = 7;
+/** A date below an earlier bar would be cut off at the chart's edge. */
+const FIRST_LABEL_INDEX = 3;
 const PLOT_HEIGHT = 80;
 const LABEL_HEIGHT = 20;
 const LABEL_WIDTH = 60;
 const AXIS_WIDTH = 44;
+/** The library reserves this width for a hidden axis. The same on the right centres the bars. */
+const HIDDEN_AXIS_WIDTH = 10;
 const BAR_WIDTH_SHARE = 0.66;
 const SECTION_COUNT = 2;
 
@@ -56,8 +60,8 @@ function DayBars({ days, width }: { days: DayCounts[]; width: number }): ReactEl
   const isWeek = days.length <= DAYS_PER_WEEK;
   const isCurrentWeek = isWeek && days.some(day => isToday(day.startAt));
   const formatDay = isCurrentWeek ? formatWeekday : formatMonthAndDay;
-  const axisWidth = isWeek ? 0 : AXIS_WIDTH;
-  const dayWidth = (width - axisWidth) / days.length;
+  const plotWidth = width - (isWeek ? 2 * HIDDEN_AXIS_WIDTH : AXIS_WIDTH);
+  const dayWidth = plotWidth / days.length;
   const spacing = (1 - BAR_WIDTH_SHARE) * dayWidth;
   const maxCount = Math.max(1, ...days.map(day => day.cycleCount));
   const [, sectionSize = 1] = scaleLinear()
@@ -80,7 +84,7 @@ function DayBars({ days, width }: { days: DayCounts[]; width: number }): ReactEl
     frontColor: isToday(startAt) ? palette.text : palette.strongBorder,
     topLabelComponent: () => isWeek && renderLabel(formatNumber(cycleCount)),
     labelComponent: () =>
-      (isWeek || index % DAYS_PER_WEEK === 0) && renderLabel(formatDay(startAt)),
+      (isWeek || index % DAYS_PER_WEEK === FIRST_LABEL_INDEX) && renderLabel(formatDay(startAt)),
   }));
 
   return (
@@ -89,7 +93,7 @@ function DayBars({ days, width }: { days: DayCounts[]; width: number }): ReactEl
       disablePress
       allowFontScaling={false}
       data={bars}
-      width={width - axisWidth}
+      width={plotWidth}
       height={PLOT_HEIGHT}
       maxValue={SECTION_COUNT * sectionSize}
       noOfSections={SECTION_COUNT}
@@ -106,7 +110,7 @@ function DayBars({ days, width }: { days: DayCounts[]; width: number }): ReactEl
       xAxisThickness={0}
       yAxisThickness={0}
       yAxisExtraHeight={LABEL_HEIGHT}
-      yAxisLabelWidth={axisWidth}
+      yAxisLabelWidth={isWeek ? HIDDEN_AXIS_WIDTH : AXIS_WIDTH}
       yAxisTextStyle={styles.axisLabel}
       formatYLabel={label => formatNumber(Number(label))}
     />

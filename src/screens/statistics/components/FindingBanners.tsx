@@ -6,16 +6,19 @@ import { Banner } from '@/components/common/Banner';
 import { type Finding, FINDING_PERIOD } from '@/domain/analysis/findings';
 import { getRevisionKey } from '@/domain/analysis/revision';
 import { useResultTexts } from '@/hooks/useResultTexts';
-import { useToolHealth } from '@/hooks/useStatistics';
 import type { ToolNavigation } from '@/navigation/routes';
 import { useStatisticsTexts } from '@/screens/statistics/useStatisticsTexts';
 
+interface FindingLinksProps {
+  toolSerial: string;
+  findings: Finding[];
+}
+
 /** One banner for each failing Pset, which opens its evidence. */
-export function FindingLinks({ toolSerial }: { toolSerial: string }): ReactElement[] {
+export function FindingLinks({ toolSerial, findings }: FindingLinksProps): ReactElement[] {
   const { t } = useTranslation('statistics');
   const navigation = useNavigation<ToolNavigation>();
   const summarizeFinding = useSummarizeFinding();
-  const findings = useToolHealth(toolSerial).data?.findings ?? [];
 
   function openEvidence({ revision, quantity }: Finding): void {
     navigation.navigate('PsetStatistics', {

@@ -13,9 +13,13 @@ import { usePalette } from '@/theme/usePalette';
 /** Keeps a single value visible beside a bar of thousands. */
 const MIN_BAR_HEIGHT = 2;
 const BAR_GAP = 2;
-/** Half the width of a limit's label, in dp. */
-const LIMIT_LABEL_INSET = 30;
-const MIN_LABEL_DISTANCE = 64;
+const HALF_LABEL_WIDTH = 30;
+const MIN_LABEL_DISTANCE = 80;
+
+interface LimitLine {
+  name: keyof SampleAnalysis['limits'];
+  x: number;
+}
 
 interface HistogramChartProps {
   sample: SampleAnalysis;
@@ -86,35 +90,39 @@ function LimitLines({ plot, sample }: { plot: Plot; sample: SampleAnalysis }): R
     })
     .filter(({ x }) => x >= plot.left && x <= plot.right);
 
-  return lines.map(({ name, value, x }) => {
-    const isTarget = name === 'target';
-    const isCrowded = lines.some(
-      other =>
-        other.name !== name &&
-        other.name !== 'target' &&
-        Math.abs(other.x - x) < MIN_LABEL_DISTANCE + (isTarget ? LIMIT_LABEL_INSET : 0),
-    );
-    // Limits that are close together move their labels apart. A crowded target has no label.
-    const outwardOffset = name === 'min' ? -LIMIT_LABEL_INSET : LIMIT_LABEL_INSET;
-    const labelX = isCrowded ? x + outwardOffset : x;
-    const maxLabelX = plot.left + plot.right - LIMIT_LABEL_INSET;
+  return lines.map(line => {
+    const labelX = findLabelX(line, lines, plot);
     return (
-      <G key={name}>
+      <G key={line.name}>
         <Line
-          x1={x}
-          x2={x}
+          x1={line.x}
+          x2={line.x}
           y1={plot.top - 4}
           y2={plot.bottom}
-          stroke={isTarget ? palette.text : palette.nok}
+          stroke={line.name === 'target' ? palette.text : palette.nok}
           strokeWidth={1.25}
           strokeDasharray="4 3"
         />
-        {!(isTarget && isCrowded) && (
-          <ChartLabel x={Math.min(Math.max(labelX, LIMIT_LABEL_INSET), maxLabelX)} y={7}>
-            {t(`limit.${name}`, { value: formatTick(value) })}
+        {labelX !== null && (
+          <ChartLabel x={labelX} y={7}>
+            {t(`limit.${line.name}`, { value: formatTick(line.value) })}
           </ChartLabel>
         )}
       </G>
     );
   });
+}
+
+/** Where labels would overlap, the target has none, and the limits move theirs outwards. */
+function findLabelX({ name, x }: LimitLine, lines: LimitLine[], plot: Plot): number | null {
+  const isCrowded = lines
+    .filter(other => other.name !== name && other.name !== 'target')
+    .some(other => Math.abs(other.x - x) < MIN_LABEL_DISTANCE);
+  if (isCrowded && name === 'target') {
+    return null;
+  }
+  const outwardOffset = name === 'min' ? -HALF_LABEL_WIDTH : HALF_LABEL_WIDTH;
+  const labelX = isCrowded ? x + outwardOffset : x;
+  const chartWidth = plot.left + plot.right;
+  return Math.min(Math.max(labelX, HALF_LABEL_WIDTH), chartWidth - HALF_LABEL_WIDTH);
 }

@@ -1,14 +1,14 @@
 import { line } from 'd3-shape';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { G, Line, Path, Rect } from 'react-native-svg';
+import { Line, Path, Rect } from 'react-native-svg';
 
 import { YAxis } from '@/components/charts/ChartAxes';
 import { ChartFrame, type Plot } from '@/components/charts/ChartFrame';
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import type { ControlChart, ControlPoint } from '@/domain/analysis/controlChart';
-import { frameControlChart, type SampleAnalysis } from '@/domain/analysis/sampleAnalysis';
+import type { ValueRange } from '@/domain/analysis/histogram';
+import type { MeasuredQuantity } from '@/domain/results/limits';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useQuantityAxis } from '@/screens/statistics/useQuantityAxis';
 import type { ColorName } from '@/theme/palettes';
@@ -19,12 +19,6 @@ export const SIGNAL_MARKERS = {
   beyondLimit: { color: 'warningFill', lineCap: 'round', size: 7 },
 } as const;
 
-const TIME_LABELS = [
-  { share: 0, anchor: 'start' },
-  { share: 0.5, anchor: 'middle' },
-  { share: 1, anchor: 'end' },
-] as const;
-
 /** Drawn as a flag before the first rundown that followed it. */
 export interface ChartEvent {
   at: number;
@@ -33,9 +27,12 @@ export interface ChartEvent {
 }
 
 interface IndividualsChartProps {
-  sample: SampleAnalysis;
+  quantity: MeasuredQuantity;
+  yDomain: ValueRange;
+  /** The Pset's limits that lie within `yDomain`. */
+  limitValues: number[];
   chart: ControlChart;
-  /** The time of each value of `sample`. */
+  /** The time of each value of the whole sample. */
   times: number[];
   events: ChartEvent[];
   summary: string;
@@ -46,15 +43,16 @@ type LayerProps<Name extends keyof IndividualsChartProps> = Pick<IndividualsChar
 };
 
 export function IndividualsChart({
-  sample,
+  quantity,
+  yDomain,
+  limitValues,
   chart,
   times,
   events,
   summary,
 }: IndividualsChartProps): ReactElement {
   const palette = usePalette();
-  const { listTicks, formatTick } = useQuantityAxis(sample.quantity);
-  const yDomain = frameControlChart(sample, chart);
+  const { listTicks, formatTick } = useQuantityAxis(quantity);
 
   return (
     <ChartFrame
@@ -74,9 +72,20 @@ export function IndividualsChart({
           />
           <YAxis plot={plot} ticks={listTicks(yDomain)} formatTick={formatTick} />
           <Series plot={plot} chart={chart} />
-          <PsetLimits plot={plot} sample={sample} />
+          {limitValues.map(value => (
+            <Line
+              key={value}
+              x1={plot.left}
+              x2={plot.right}
+              y1={plot.scaleY(value)}
+              y2={plot.scaleY(value)}
+              stroke={palette.nok}
+              strokeWidth={1.25}
+              strokeDasharray="4 3"
+            />
+          ))}
           <EventFlags plot={plot} times={times} events={events} />
-          <TimeLabels plot={plot} times={times} />
+          <TimeLabels plot={plot} times={times} events={events} />
         </>
       )}
     </ChartFrame>
@@ -126,42 +135,11 @@ function Series({ plot, chart }: LayerProps<'chart'>): ReactElement {
   );
 }
 
-/** Only a limit that the values come close to is within the plot. */
-function PsetLimits({ plot, sample }: LayerProps<'sample'>): ReactElement[] {
-  const { t } = useTranslation('results');
-  const palette = usePalette();
-  const { formatTick } = useQuantityAxis(sample.quantity);
-
-  return (['min', 'max'] as const).flatMap(name => {
-    const value = sample.limits[name];
-    const y = plot.scaleY(value ?? 0);
-    if (value === null || y < plot.top || y > plot.bottom) {
-      return [];
-    }
-    return (
-      <G key={name}>
-        <Line
-          x1={plot.left}
-          x2={plot.right}
-          y1={y}
-          y2={y}
-          stroke={palette.nok}
-          strokeWidth={1.25}
-          strokeDasharray="4 3"
-        />
-        <ChartLabel x={plot.left + 2} y={name === 'max' ? y + 9 : y - 9} anchor="start" color="nok">
-          {t(`limit.${name}`, { value: formatTick(value) })}
-        </ChartLabel>
-      </G>
-    );
-  });
-}
-
 function EventFlags({ plot, times, events }: LayerProps<'times' | 'events'>): ReactElement[] {
   const palette = usePalette();
 
   return events.map(({ at, color }) => {
-    const x = plot.scaleX(times.findLastIndex(time => time < at) + 0.5);
+    const x = plot.scaleX(findNextIndex(times, at) - 0.5);
     const path = `M${x} ${plot.bottom}V1l7 4l-7 4z`;
     return (
       <Path key={at} d={path} fill={palette[color]} stroke={palette[color]} strokeWidth={1.25} />
@@ -169,17 +147,28 @@ function EventFlags({ plot, times, events }: LayerProps<'times' | 'events'>): Re
   });
 }
 
-function TimeLabels({ plot, times }: LayerProps<'times'>): ReactElement[] {
+/** The middle label moves to a nearby flag, since it would be read as that flag's date. */
+function TimeLabels({ plot, times, events }: LayerProps<'times' | 'events'>): ReactElement[] {
   const { formatMonthAndDay, formatTime } = useFormatters();
-  const isSingleDay = isSameDay(times[0] ?? 0, times.at(-1) ?? 0);
-  const formatLabel = isSingleDay ? formatTime : formatMonthAndDay;
+  const formatLabel = isSameDay(times[0] ?? 0, times.at(-1) ?? 0) ? formatTime : formatMonthAndDay;
+  const middleIndex = Math.floor(times.length / 2);
+  const flagIndex = events
+    .map(event => findNextIndex(times, event.at))
+    .find(index => Math.abs(index - middleIndex) < times.length / 5);
+  const labels = [
+    { index: 0, anchor: 'start' },
+    { index: flagIndex ?? middleIndex, anchor: 'middle' },
+    { index: times.length - 1, anchor: 'end' },
+  ] as const;
 
-  return TIME_LABELS.map(({ share, anchor }) => {
-    const index = Math.round(share * (times.length - 1));
-    return (
-      <ChartLabel key={anchor} x={plot.scaleX(index)} y={plot.bottom + 14} anchor={anchor}>
-        {formatLabel(times[index] ?? 0)}
-      </ChartLabel>
-    );
-  });
+  return labels.map(({ index, anchor }) => (
+    <ChartLabel key={anchor} x={plot.scaleX(index)} y={plot.bottom + 14} anchor={anchor}>
+      {formatLabel(times[index] ?? 0)}
+    </ChartLabel>
+  ));
+}
+
+/** The index of the first rundown from `at` on, or `times.length` if there is none. */
+function findNextIndex(times: number[], at: number): number {
+  return times.findLastIndex(time => time < at) + 1;
 }

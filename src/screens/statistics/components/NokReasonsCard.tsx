@@ -23,23 +23,24 @@ export function NokReasonsCard({ revision, onShowRundowns }: NokReasonsCardProps
 
   return (
     <Card>
-      <SectionHeader title={t('nokReasons.title')} trailing={t('outcomeCounts', { ...revision })} />
+      <SectionHeader
+        title={t('nokReasons.title', { slot: revision.psetSlot })}
+        trailing={t('outcomeCounts', { ...revision })}
+      />
       <View>
         {!hasNoks && <AppText color="secondaryText">{t('nokReasons.none')}</AppText>}
         {revision.nokReasons.map(({ status, nokCount }) => {
-          const reason = t(`results:status.${status}`);
           const share = formatPercent(computeDisplayedShare(nokCount, revision.nokCount), 1);
           return (
             <ShareRow
               key={status}
-              title={reason}
+              title={t(`results:status.${status}`)}
               detail={t('nokReasons.share', { share })}
               value={formatNumber(nokCount)}
               segments={[
                 { count: nokCount, color: 'nok' },
                 { count: revision.nokCount - nokCount, color: 'track' },
               ]}
-              accessibilityLabel={t('nokReasons.row', { reason, nokCount, share })}
             />
           );
         })}

@@ -26,7 +26,6 @@ export function OutcomesByPsetCard({
 
   function renderRow(revision: RevisionOutcomes): ReactElement {
     const { psetSlot: slot, psetName: name, cycleCount, nokCount } = revision;
-    const share = formatOkShare(revision);
     const counts = t('outcomeCounts', { nokCount, cycleCount });
     const detail = isLatestRevision(revision, revisions)
       ? counts
@@ -36,12 +35,11 @@ export function OutcomesByPsetCard({
         key={`${slot}:${revision.psetRevision}`}
         title={t('byPset.name', { slot, name })}
         detail={detail}
-        value={share}
+        value={formatOkShare(revision)}
         segments={[
           { count: cycleCount - nokCount, color: 'ok' },
           { count: nokCount, color: 'nok' },
         ]}
-        accessibilityLabel={t('byPset.row', { slot, name, share, detail })}
         onPress={() => onOpenRevision(revision)}
       />
     );
@@ -49,7 +47,7 @@ export function OutcomesByPsetCard({
 
   return (
     <Card>
-      <SectionHeader title={t('byPset.title')} />
+      <SectionHeader title={t('byPset.title')} trailing={t('byPset.share')} />
       <View>{revisions.map(renderRow)}</View>
     </Card>
   );

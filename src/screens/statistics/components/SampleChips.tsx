@@ -84,7 +84,6 @@ export function SampleChips({
   return (
     <>
       <ChipRow>
-        <Chip hasMenu label={formatPset(revision)} isSelected={false} onPress={selectPset} />
         {MEASURED_QUANTITIES.map(value => (
           <Chip
             key={value}
@@ -93,6 +92,7 @@ export function SampleChips({
             onPress={() => onChangeQuantity(value)}
           />
         ))}
+        <Chip hasMenu label={formatPset(revision)} isSelected={false} onPress={selectPset} />
       </ChipRow>
       {slotRevisions.length > 1 && (
         <Banner

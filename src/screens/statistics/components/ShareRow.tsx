@@ -15,19 +15,11 @@ interface ShareRowProps {
   value: string;
   /** The parts of the bar, from left to right. */
   segments: { count: number; color: ColorName }[];
-  accessibilityLabel: string;
   onPress?(): void;
 }
 
 /** A name, a stacked bar and a figure, for use inside a `Card`. */
-export function ShareRow({
-  title,
-  detail,
-  value,
-  segments,
-  accessibilityLabel,
-  onPress,
-}: ShareRowProps): ReactElement {
+export function ShareRow({ title, detail, value, segments, onPress }: ShareRowProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const isLargeText = useIsLargeText();
@@ -57,16 +49,12 @@ export function ShareRow({
   );
 
   return onPress ? (
-    <Touchable
-      aria-label={accessibilityLabel}
-      onPress={onPress}
-      style={[styles.row, styles.button]}
-    >
+    <Touchable onPress={onPress} style={[styles.row, styles.button]}>
       {content}
       <Icon name="chevron-right" size={18} color="secondaryText" />
     </Touchable>
   ) : (
-    <View accessible role="img" aria-label={accessibilityLabel} style={styles.row}>
+    <View accessible style={styles.row}>
       {content}
     </View>
   );
