@@ -121,6 +121,7 @@ describe('figures', () => {
     await advanceTime(1000);
 
     const paths = screen.root.findAllByType('RNSVGPath').map(path => path.props.d);
+    expect(paths.join()).toMatch(/^M\d/);
     expect(paths.join()).not.toMatch(/NaN|Infinity/);
   });
 });
@@ -163,7 +164,7 @@ describe('states', () => {
     ]);
     await pressButton('Show NOK rundowns');
     await advanceTime(50);
-    await pressButton(/Torque high.*rpm$/);
+    await pressButton(/rpm$/);
     const executeSpy = jest.spyOn(phone.database, 'execute');
     await runExternalEvent(() => tool.runRundown());
     await advanceTime(1500);
