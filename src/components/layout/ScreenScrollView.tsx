@@ -28,6 +28,7 @@ export function ScreenScrollView({
 
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
       {...scrollViewProps}

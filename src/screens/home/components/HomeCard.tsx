@@ -48,18 +48,20 @@ export function HomeCard({
         endColor={palette[`${tone}Tint`]}
         vector={{ x1: 0.45, y1: 0.4, x2: 1, y2: 0.5 }}
       />
-      <View style={styles.figureLine}>
-        <View style={styles.figure}>
-          <Measurement
-            variant="figure"
-            color={tone}
-            value={value ?? '–'}
-            unit={value === null ? undefined : unit}
-          />
+      <View style={styles.titleAndFigure}>
+        <AppText variant="rowTitle">{title}</AppText>
+        <View style={styles.figureLine}>
+          <View style={styles.figure}>
+            <Measurement
+              variant="figure"
+              color={tone}
+              value={value ?? '–'}
+              unit={value === null ? undefined : unit}
+            />
+          </View>
+          <Icon name={icon} size={24} color={tone} />
         </View>
-        <Icon name={icon} size={24} color={tone} />
       </View>
-      <AppText variant="rowTitle">{title}</AppText>
       <AppText variant="caption" color="secondaryText">
         {caption}
       </AppText>
@@ -76,6 +78,8 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.surface,
   },
   fullWidth: { flexBasis: '100%' },
+  // The title is read first, although it is drawn below the figure.
+  titleAndFigure: { flexDirection: 'column-reverse' },
   figureLine: { flexDirection: 'row', alignItems: 'flex-start', marginBottom: 2 },
   figure: { flex: 1 },
 }));
