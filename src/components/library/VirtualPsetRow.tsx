@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,11 +8,11 @@ import { Spinner } from '@/components/common/Spinner';
 import { Tag } from '@/components/common/Tag';
 import { PsetTarget } from '@/components/pset/PsetTarget';
 import { findPsetIncompatibility } from '@/domain/library/psetCompatibility';
-import type { VirtualPset } from '@/domain/pset';
+import type { SharedPset } from '@/domain/library/sharedFile';
 import { useConnectionStore } from '@/stores/useConnectionStore';
 
 interface VirtualPsetRowProps extends Omit<ComponentProps<typeof ListRow>, 'title' | 'children'> {
-  virtualPset: Pick<VirtualPset, 'targetModel' | 'pset'>;
+  virtualPset: SharedPset;
   isBusy?: boolean;
 }
 
@@ -23,8 +23,11 @@ export function VirtualPsetRow({
   ...rowProps
 }: VirtualPsetRowProps): ReactElement {
   const { t } = useTranslation(['library', 'psets']);
-  const toolInfo = useConnectionStore(state => state.phase === 'connected' && state.tool?.info);
-  const incompatibility = toolInfo && findPsetIncompatibility(virtualPset, toolInfo);
+  const toolInfo = useConnectionStore(state => (state.phase === 'connected' ? state.info : null));
+  const incompatibility = useMemo(
+    () => toolInfo && findPsetIncompatibility(virtualPset, toolInfo),
+    [virtualPset, toolInfo],
+  );
   const { targetModel, pset } = virtualPset;
 
   return (

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/common/Chip';
+import { HelpButton } from '@/components/common/HelpButton';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { SearchField } from '@/components/form/SearchField';
@@ -51,12 +52,15 @@ export function LibraryScreen(): ReactElement {
         <PageHeader
           title={t('title')}
           action={
-            <IconButton
-              icon="tray-arrow-down"
-              label={t('import.action')}
-              isBusy={importFile.isPending}
-              onPress={importFile.run}
-            />
+            <>
+              <HelpButton topic="library" />
+              <IconButton
+                icon="tray-arrow-down"
+                label={t('import.action')}
+                isBusy={importFile.isPending}
+                onPress={importFile.run}
+              />
+            </>
           }
         />
       }

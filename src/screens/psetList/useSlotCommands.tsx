@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChangeList } from '@/components/common/ChangeList';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { useSelectSlot } from '@/components/pset/useSelectSlot';
 import { useWritePset } from '@/components/pset/useWritePset';
 import type { SlottedPset } from '@/domain/pset';
 import { getToolName, type ToolState } from '@/domain/tool';
-import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
 import { useServices } from '@/hooks/useServices';
+
+import { SlotSummary } from './components/SlotRow';
 
 type SlotCommandName = 'setActive' | 'saveToLibrary' | 'copyToSlot' | 'clearSlot';
 type SlotCommands = Record<
@@ -20,7 +20,6 @@ export function useSlotCommands(): SlotCommands {
   const { t } = useTranslation(['psetList', 'psets']);
   const { psetService, virtualPsetService } = useServices();
   const { confirmAction, showToast } = useOverlay();
-  const describeChanges = useDescribePsetChanges();
   const selectSlot = useSelectSlot();
   const writePset = useWritePset();
 
@@ -29,7 +28,7 @@ export function useSlotCommands(): SlotCommands {
       const isConfirmed = await confirmAction({
         title: t('psets:activation.title', { slot }),
         subtitle: t('activate.subtitle', { name: pset.name, toolName: getToolName(tool) }),
-        content: <ChangeList changes={describeChanges(null, pset)} />,
+        content: <SlotSummary tool={tool} slot={slot} />,
         confirmLabel: t('psets:activation.confirm'),
       });
       if (isConfirmed) {
@@ -54,6 +53,7 @@ export function useSlotCommands(): SlotCommands {
       const isConfirmed = await confirmAction({
         title: t('clear.title', { slot }),
         subtitle: t('clear.subtitle', { name: pset.name, toolName: getToolName(tool) }),
+        content: <SlotSummary tool={tool} slot={slot} />,
         confirmLabel: t('menu.clear'),
         isDestructive: true,
       });
