@@ -7,7 +7,7 @@ import type { FirmwareFile } from './firmwarePackage';
 
 const MIN_BATTERY_PERCENT = 50;
 
-export type UpgradeWarning = 'unlisted' | 'downgrade' | 'reinstall';
+type UpgradeWarning = 'unlisted' | 'downgrade' | 'reinstall';
 
 export interface UpgradeCheck {
   /** The handshake that was checked. */
