@@ -21,6 +21,8 @@ async function renderRecentTool() {
 test.each([
   ['Statistics', 'Statistics'],
   ['Results', 'All results'],
+  ['Logs', 'Logs'],
+  ['Calibration records', 'Calibration history'],
   ['Snapshots', 'Snapshots'],
   ['Audit Log', 'Audit Log'],
 ])('%s opens with nothing plugged in', async (linkName, heading) => {

@@ -114,7 +114,7 @@ describe('a change since the last connection', () => {
 
   test('is reported after an app restart', async () => {
     const { phone, services, tool } = await startConnectedServices(createProgrammedTool());
-    await listToolNames(services);
+    await jest.advanceTimersByTimeAsync(0);
     const restartedServices = await startServices(phone);
     tool.configureElsewhere({ activeSlot: 2 });
 
@@ -148,6 +148,18 @@ describe('a change since the last connection', () => {
       expect(await getExternalChange(services)).toBeUndefined();
     },
   );
+
+  test('is not reported for a write whose snapshot and audit entry were not stored', async () => {
+    const { phone, services, tool } = await startConnectedServices();
+    await jest.advanceTimersByTimeAsync(0);
+    phone.database.faults.failingPattern = /INTO (backups|audit_entries)/;
+    await expect(writeToolName(services, 'Spare')).rejects.toMatchObject({ code: 'not_confirmed' });
+    phone.database.faults.failingPattern = null;
+
+    await plugInAndConnect(phone, services, tool);
+
+    expect(await getExternalChange(services)).toBeUndefined();
+  });
 
   test('holds only the edit made elsewhere that follows an unconfirmed write', async () => {
     const { phone, services, tool } = await startConnectedServices(createSpareTool());
