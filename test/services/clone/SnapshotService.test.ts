@@ -113,7 +113,7 @@ describe('a change since the last connection', () => {
   });
 
   test('is reported after an app restart', async () => {
-    const { phone, services, tool } = await startConnectedServices(createProgrammedTool());
+    const { phone, tool } = await startConnectedServices(createProgrammedTool());
     await jest.advanceTimersByTimeAsync(0);
     const restartedServices = await startServices(phone);
     tool.configureElsewhere({ activeSlot: 2 });
