@@ -32,7 +32,7 @@ export interface DayCounts extends OutcomeCounts {
   startAt: number;
 }
 
-export interface NokReason {
+interface NokReason {
   status: NokStatus;
   nokCount: number;
 }
