@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: GAP,
+    rowGap: 4,
   },
   text: { flexShrink: 1 },
 });

@@ -19,14 +19,10 @@ export const CREATE_RESULTS = [
     detail TEXT NOT NULL,
     PRIMARY KEY (toolSerial, counterEpoch, cycleNumber)
   ) STRICT, WITHOUT ROWID`,
-  // Both indexes cover the statistics queries, which therefore never read the wide rows.
-  `CREATE INDEX results_by_time ON results (
-    toolSerial, at, psetSlot, psetRevision,
-    status, failedStepIndex, hasReachedFinalStep, torque, angle
-  )`,
+  // Covers the statistics' sample query, which therefore needs no sort and reads no wide row.
   `CREATE INDEX results_by_revision ON results (
     toolSerial, psetSlot, psetRevision, counterEpoch, cycleNumber, at,
-    status, failedStepIndex, hasReachedFinalStep, torque, angle
+    status, hasReachedFinalStep, torque, angle
   )`,
   `CREATE INDEX nok_results ON results (toolSerial, counterEpoch, cycleNumber)
     WHERE status != 'ok'`,
