@@ -57,7 +57,9 @@ export function createFormatters({ language, t }: i18n, torqueUnit: TorqueUnit):
     const options = { minimumFractionDigits: minDigits, maximumFractionDigits: maxDigits };
     const numberFormat = numberFormats.get(cacheKey) ?? new Intl.NumberFormat(language, options);
     numberFormats.set(cacheKey, numberFormat);
-    return numberFormat.format(value);
+    // Intl keeps the sign of a negative value that rounds to zero, as in "-0.0".
+    const roundsToZero = Math.abs(value) < 0.5 / 10 ** maxDigits;
+    return numberFormat.format(roundsToZero ? 0 : value);
   }
 
   function formatTimestamp(at: number, options: Intl.DateTimeFormatOptions): string {
