@@ -23,7 +23,7 @@ const envelopeSchema = z.looseObject({ format: z.literal(FORMAT) });
 export function writeEnvelope(payload: object): string {
   const checksum = hashCanonicalJson(payload);
   const envelope = { format: FORMAT, formatVersion: FORMAT_VERSION, sha256: checksum, payload };
-  return `${JSON.stringify(envelope, null, 2)}\n`;
+  return `${escapeNonAscii(JSON.stringify(envelope, null, 2))}\n`;
 }
 
 /** Returns the payload, which is unchanged since it was written but not yet validated. */
@@ -56,6 +56,14 @@ export function checkFilePrefix(prefix: Uint8Array): void {
   if (!text.startsWith('{') && !hasSignature(text)) {
     throw new AppError('file_unrelated', 'The file does not begin with a JSON object');
   }
+}
+
+/** ASCII is unchanged by Unicode normalisation or a charset conversion in transit. */
+function escapeNonAscii(json: string): string {
+  return json.replace(
+    /[\u0080-\uffff]/g,
+    codeUnit => `\\u${codeUnit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 }
 
 function decodeText(bytes: Uint8Array): string {

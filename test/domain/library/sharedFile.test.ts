@@ -51,6 +51,12 @@ describe('a written file', () => {
     expect(readText(writePsetFile(psets))).toEqual({ type: 'psets', psets });
   });
 
+  test('survives Unicode normalisation in transit', () => {
+    const psets = [createNamedPset('Tür')];
+
+    expect(readText(writePsetFile(psets).normalize('NFD'))).toEqual({ type: 'psets', psets });
+  });
+
   test('can be read when it holds 1,000 of the longest Psets', () => {
     const window = { windowStartAngle: 35_000, windowEndAngle: 36_000 };
     const steps = [
