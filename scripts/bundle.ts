@@ -1,10 +1,13 @@
 // Builds and checks everything in a release that needs neither the Android SDK nor Xcode.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { codegenConfig } from '../package.json';
 import { findDevelopmentSources } from './bundleSources';
+import { createLicenseList } from './licenses/licenseList';
+import { NATIVE_NOTICES } from './licenses/nativeNotices';
+import { findPackageDirectories, readPackageNotice } from './licenses/packageNotices';
 import { findSpecMismatches } from './moduleSignatures';
 
 const PLATFORMS = ['android', 'ios'];
@@ -12,6 +15,7 @@ const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = '.output/bundle';
 const CODEGEN_DIRECTORY = `${OUTPUT_DIRECTORY}/codegen`;
 const KOTLIN_DIRECTORY = 'android/app/src/main/java';
+const LICENSE_LIST_PATH = 'src/assets/licenses.generated.json';
 
 // Gradle and Xcode build the bundles that ship, so these need no reachable server.
 const FALLBACK_SERVER_URL = 'https://snugpoint.invalid';
@@ -100,9 +104,16 @@ function createBundle(platform: string): string {
   return bundlePath;
 }
 
-function checkBundleSources(bundlePath: string): void {
+function readBundleSources(bundlePath: string): string[] {
   const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const developmentSources = findDevelopmentSources(sourceMap.sources, PROJECT_DIRECTORY);
+  return sourceMap.sources;
+}
+
+function checkBundleSources(bundlePath: string): void {
+  const developmentSources = findDevelopmentSources(
+    readBundleSources(bundlePath),
+    PROJECT_DIRECTORY,
+  );
   if (developmentSources.length > 0) {
     throw new Error(`${bundlePath} contains development code:\n${developmentSources.join('\n')}`);
   }
@@ -114,14 +125,25 @@ function compileBytecode(bundlePath: string): void {
   console.log(`${outputPath}: ${(statSync(outputPath).size / 1e6).toFixed(1)} MB`);
 }
 
+/** With `--update-licenses`, rewrites a stale list instead of failing. */
+function checkLicenseList(bundlePaths: string[]): void {
+  const packageDirectories = findPackageDirectories(bundlePaths.flatMap(readBundleSources));
+  const notices = [...packageDirectories.map(readPackageNotice), ...NATIVE_NOTICES];
+  const expectedText = `${JSON.stringify(createLicenseList(notices), null, 2)}\n`;
+  if (process.argv.includes('--update-licenses')) {
+    writeFileSync(LICENSE_LIST_PATH, expectedText);
+  } else if (readFileSync(LICENSE_LIST_PATH, 'utf8') !== expectedText) {
+    throw new Error(`${LICENSE_LIST_PATH} is stale. Run: npm run bundle -- --update-licenses`);
+  }
+}
+
 process.chdir(PROJECT_DIRECTORY);
 process.env.SNUGPOINT_SERVER_URL ||= FALLBACK_SERVER_URL;
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 
 runCodegen();
 checkKotlinModules();
-for (const platform of PLATFORMS) {
-  const bundlePath = createBundle(platform);
-  checkBundleSources(bundlePath);
-  compileBytecode(bundlePath);
-}
+const bundlePaths = PLATFORMS.map(createBundle);
+bundlePaths.forEach(checkBundleSources);
+checkLicenseList(bundlePaths);
+bundlePaths.forEach(compileBytecode);
