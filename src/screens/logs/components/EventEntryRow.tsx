@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
+import { FACTOR_FRACTION_DIGITS } from '@/domain/calibration';
 import type { EventLogEntry, LogEvent } from '@/domain/logs/logEntry';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Tone } from '@/theme/palettes';
@@ -37,7 +38,9 @@ export function EventEntryRow({ entry: { at, event } }: { entry: EventLogEntry }
       case 'firmware_upgraded':
         return t(`events.${logEvent.name}`, { value: logEvent.value });
       case 'calibrated':
-        return t('events.calibrated', { value: formatNumber(logEvent.value, 3, 4) });
+        return t('events.calibrated', {
+          value: formatNumber(logEvent.value, FACTOR_FRACTION_DIGITS),
+        });
       case 'battery_fitted':
         return logEvent.value === null
           ? t('events.battery_fitted_unmeasured')
