@@ -1,11 +1,7 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '@/components/common/SectionHeader';
+import { DayGroupItem } from '@/components/common/DayGroupItem';
 import type { Result } from '@/domain/result';
-import { useFormatters } from '@/hooks/useFormatters';
-import { SCREEN_MARGIN } from '@/theme/metrics';
 
 import { ResultRow } from './ResultRow';
 
@@ -23,22 +19,13 @@ export const HistoryItem = memo(function HistoryItem({
   newerResult,
   olderResult,
 }: HistoryItemProps): ReactElement {
-  const { formatDay } = useFormatters();
-  const isFirst = !newerResult || !isSameDay(newerResult.at, result.at);
-  const isLast = !olderResult || !isSameDay(olderResult.at, result.at);
   return (
-    <View style={isLast && styles.lastItem}>
-      {isFirst && (
-        <View style={styles.dayTitle}>
-          <SectionHeader title={formatDay(result.at)} />
-        </View>
-      )}
-      <ResultRow toolSerial={toolSerial} result={result} isFirst={isFirst} isLast={isLast} />
-    </View>
+    <DayGroupItem
+      at={result.at}
+      previousAt={newerResult?.at ?? null}
+      nextAt={olderResult?.at ?? null}
+    >
+      {cardPosition => <ResultRow toolSerial={toolSerial} result={result} {...cardPosition} />}
+    </DayGroupItem>
   );
-});
-
-const styles = StyleSheet.create({
-  dayTitle: { paddingBottom: 8 },
-  lastItem: { paddingBottom: SCREEN_MARGIN },
 });

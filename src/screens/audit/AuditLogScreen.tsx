@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { HelpButton } from '@/components/common/HelpButton';
 import { IconButton } from '@/components/common/IconButton';
 import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/layout/Screen';
@@ -41,13 +42,16 @@ export function AuditLogScreen({ route }: ToolScreenProps<'AuditLog'>): ReactEle
               : t('entryCount', { count: entryCount, number: formatNumber(entryCount) })
           }
           action={
-            <IconButton
-              icon="tray-arrow-up"
-              label={t('common:exportCsv')}
-              isBusy={exportAction.isPending}
-              isDisabled={!hasEntries}
-              onPress={exportAction.run}
-            />
+            <>
+              <HelpButton topic="audit" />
+              <IconButton
+                icon="tray-arrow-up"
+                label={t('common:exportCsv')}
+                isBusy={exportAction.isPending}
+                isDisabled={!hasEntries}
+                onPress={exportAction.run}
+              />
+            </>
           }
         />
       }
