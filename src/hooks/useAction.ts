@@ -7,6 +7,8 @@ export interface Action<Input = void> {
   /** Ignored while a run is pending, so a double tap acts once. */
   run(input: Input): void;
   isPending: boolean;
+  /** Tells which of several rows or buttons is busy. */
+  pendingInput?: Input;
 }
 
 /** Runs something that the user asked for. A failure opens the error sheet, or goes to `onError`. */
@@ -17,7 +19,7 @@ export function useAction<Input = void>(
   const { showError } = useOverlay();
   // `isPending` changes only on the next render, which a second tap can precede.
   const isRunningRef = useRef(false);
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     mutationFn: (input: Input) => performAction(input),
     onError: error => (onError ?? showError)(error),
     onSettled: () => {
@@ -34,5 +36,5 @@ export function useAction<Input = void>(
     },
     [mutate],
   );
-  return { run, isPending };
+  return { run, isPending, pendingInput: isPending ? variables : undefined };
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useContext, useEffect, useRef, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { usePalette } from '@/theme/usePalette';
@@ -28,6 +28,7 @@ export function TextField({
   suffix,
   errorMessage,
   hasError = errorMessage !== undefined,
+  selectTextOnFocus = false,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -46,6 +47,11 @@ export function TextField({
   function handleFocus(): void {
     setIsFocused(true);
     void fieldRegistry?.revealFocusedInput();
+    // Android's own `selectTextOnFocus` selects again at the next layout, as when the character
+    // count widens to 10/20. The next key would then replace everything typed so far.
+    if (selectTextOnFocus && Platform.OS === 'android') {
+      inputRef.current?.setSelection(0, inputProps.value.length);
+    }
   }
 
   function handleBlur(): void {
@@ -71,6 +77,7 @@ export function TextField({
           placeholderTextColor={palette.secondaryText}
           cursorColor={palette.text}
           returnKeyType="next"
+          selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
           submitBehavior="submit"
           onSubmitEditing={() => fieldRegistry?.focusNextInput(inputRef)}
           onFocus={handleFocus}
