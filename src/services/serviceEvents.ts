@@ -5,6 +5,7 @@ export type RecordTopic =
   | 'tools'
   | 'audit'
   | 'results'
+  | 'findings'
   | 'curves'
   | 'virtualPsets'
   | 'backups'
