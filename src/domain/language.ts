@@ -21,11 +21,18 @@ export interface Locale {
 
 /** Uses `selectedLanguage`, else the first supported device language, else English. */
 export function resolveLocale(selectedLanguage: Language | null, deviceTags: string[]): Locale {
-  const deviceLocales = deviceTags.flatMap(languageTag => {
-    const language = LANGUAGES.find(candidate => candidate === languageTag.split('-')[0]);
-    return language ? [{ language, languageTag }] : [];
-  });
+  const deviceLocales = deviceTags.flatMap(deviceTag => parseDeviceTag(deviceTag) ?? []);
   const language = selectedLanguage ?? deviceLocales[0]?.language ?? 'en';
   const deviceLocale = deviceLocales.find(locale => locale.language === language);
   return deviceLocale ?? { language, languageTag: language };
+}
+
+/** Returns null for an unsupported language. `zh` covers only the Simplified script. */
+function parseDeviceTag(deviceTag: string): Locale | null {
+  const language = LANGUAGES.find(candidate => candidate === deviceTag.split('-')[0]);
+  if (!language || deviceTag.startsWith('zh-Hant')) {
+    return null;
+  }
+  // react-native-localize reports region 419 (Latin America) as UN, which Intl formats as Spain.
+  return { language, languageTag: deviceTag.replace(/-UN$/, '-419') };
 }

@@ -18,3 +18,11 @@ test('prefers the selected language to the device language', () => {
 test('keeps the region that the device has for the selected language', () => {
   expect(resolveLocale('es', ['en-US', 'es-MX']).languageTag).toBe('es-MX');
 });
+
+test('treats Traditional Chinese as unsupported', () => {
+  expect(resolveLocale(null, ['zh-Hant-TW', 'fr-FR']).language).toBe('fr');
+});
+
+test('restores the Latin American region, which the device reports as UN', () => {
+  expect(resolveLocale(null, ['es-UN']).languageTag).toBe('es-419');
+});

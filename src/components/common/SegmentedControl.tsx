@@ -53,6 +53,6 @@ export function SegmentedControl<Value>({
 const useStyles = createStylesHook(palette => ({
   track: { flexDirection: 'row', borderRadius: RADII.tile, backgroundColor: palette.track },
   touchTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3, borderRadius: RADII.tile },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADII.input },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingVertical: 4, borderRadius: RADII.input },
   selectedSegment: { backgroundColor: palette.surface, boxShadow: `0 1px 3px ${palette.shadow}` },
 }));

@@ -23,7 +23,7 @@ import { useStatisticsTexts } from './useStatisticsTexts';
 export function PsetStatisticsScreen({ route }: ToolScreenProps<'PsetStatistics'>): ReactElement {
   const { toolSerial, period, initialTab } = route.params;
   const revisionKey = getRevisionKey(route.params);
-  const { t } = useTranslation(['statistics', 'results']);
+  const { t } = useTranslation('statistics');
   const { formatPeriod, formatPset } = useStatisticsTexts();
   const [tab, setTab] = useState(initialTab);
   const overviewQuery = usePeriodOverview(toolSerial, period);
@@ -75,8 +75,8 @@ export function PsetStatisticsScreen({ route }: ToolScreenProps<'PsetStatistics'
         <SegmentedControl<typeof tab>
           label={t('tabs')}
           options={[
-            { value: 'torque', label: t('results:quantity.torque') },
-            { value: 'angle', label: t('results:quantity.angle') },
+            { value: 'torque', label: t('torqueTab') },
+            { value: 'angle', label: t('angleTab') },
             { value: 'nok', label: t('nokTab') },
           ]}
           value={tab}
