@@ -21,6 +21,7 @@ import { createFileName } from '@/domain/fileName';
 import { getPeriodBounds, listLastDays, type Period, type PeriodBounds } from '@/domain/period';
 import type { MeasuredQuantity } from '@/domain/results/limits';
 
+import type { ResultService } from './results/ResultService';
 import type { ServiceContext } from './ServiceContext';
 
 const MIN_CHART_DAY_COUNT = 7;
@@ -69,7 +70,10 @@ export interface SummaryCsvColumn {
 
 /** Computes statistics from stored results, so it needs no connection. */
 export class StatisticsService {
-  constructor(private readonly context: ServiceContext) {}
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly resultService: ResultService,
+  ) {}
 
   async loadOverview(toolSerial: string, period: Period): Promise<PeriodOverview> {
     const { database } = this.context;

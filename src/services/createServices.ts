@@ -66,6 +66,7 @@ export async function createServices(platform: Platform): Promise<Services> {
   const firmwareFileService = new FirmwareFileService(context);
   const backupService = new BackupService(context);
   const logFileService = new LogFileService(context);
+  const resultService = new ResultService(context);
   const services: Services = {
     ...context,
     accountService,
@@ -91,9 +92,9 @@ export async function createServices(platform: Platform): Promise<Services> {
     setupService: new SetupService(context),
     calibrationService: new CalibrationService(context),
     auditLogService: new AuditLogService(context),
-    resultService: new ResultService(context),
+    resultService,
     curveService: new CurveService(context),
-    statisticsService: new StatisticsService(context),
+    statisticsService: new StatisticsService(context, resultService),
   };
   // Last, so that every service has registered its listeners.
   runInBackground(context.events, context.toolWriteService.recoverPendingWrites());
