@@ -69,7 +69,7 @@ export class CalibrationService {
   }
 
   async saveAsLeftReadings(run: CalibrationRun, rows: ReadingRow[]): Promise<void> {
-    if (hasOutdatedRow(rows, getWrittenCalibration(run), Date.now())) {
+    if (hasOutdatedRow(rows, getWrittenCalibration(run), run.at)) {
       throw new AppError('calibration_outdated', `As-left rows do not belong to run ${run.id}`);
     }
     await updateAsLeftReadings(this.context.database, run.id, getReadings(rows, run.referenceUnit));
