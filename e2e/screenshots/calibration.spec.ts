@@ -54,6 +54,29 @@ captureState('calibration-rejected', app => openReviewStep(app, 1.2));
 captureScreen('calibration-written', openWrittenStep);
 captureScreen('calibration-record', openRecord);
 
+captureState('calibration-loading', async app => {
+  await app.openConnectedApp();
+  await app.page.evaluate(
+    () => void (preview.platform.database.faults.stallingPattern = /calibration_runs/),
+  );
+  await app.pressButton(/^Calibration/);
+});
+
+captureState('calibration-error', async app => {
+  await app.openConnectedApp();
+  await app.page.evaluate(
+    () => void (preview.platform.database.faults.failingPattern = /calibration_runs/),
+  );
+  await app.pressButton(/^Calibration/);
+  await app.waitForText('Something went wrong');
+});
+
+captureState('calibration-invalid-reading', async app => {
+  await openMeasureStep(app, 2);
+  await app.fillField('Reference 2', '12.1 Nm');
+  await app.pressButton('Review');
+});
+
 captureState('calibration-no-controller', async app => {
   await openSetupStep(app);
   await app.selectRadio('Via controller');
@@ -88,6 +111,6 @@ captureScreen('calibration-history', async app => {
   await enterReadings(app, 3, 1.2);
   await app.pressButton('Review');
   await app.pressButton('Edit readings');
-  await app.pressButton('Set up');
+  await app.pressButton('Back');
   await app.pressButton('Calibration history');
 });

@@ -1,7 +1,7 @@
 // The input of the calibration flow, before it becomes a run.
 import isEqual from 'fast-deep-equal';
 
-import type { CalibrationRun, RecordedReading } from './calibrationRun';
+import { type CalibrationRun, getWrittenCalibration, type RecordedReading } from './calibrationRun';
 import { type DecimalErrorCode, parseDecimal } from './decimal';
 import type { Result } from './result';
 import { countCharacters } from './text';
@@ -16,7 +16,7 @@ export const MAX_DETAIL_LENGTH = 40;
 const MAX_READING_AGE_MS = 24 * 60 * 60 * 1000;
 
 export const DETAIL_FIELDS = ['referenceSerial', 'referenceCertificate', 'technicianName'] as const;
-type DetailField = (typeof DETAIL_FIELDS)[number];
+export type DetailField = (typeof DETAIL_FIELDS)[number];
 
 /** One live rundown, and the reference reading as the user typed it. */
 export interface ReadingRow {
@@ -57,6 +57,24 @@ export function createCalibrationDraft(
   };
 }
 
+/** Continues a stored draft. Null if its run is written, and can no longer be checked as left. */
+export function resumeCalibrationDraft(
+  draft: CalibrationDraft,
+  runs: CalibrationRun[],
+  tool: ToolState,
+  now: number,
+): CalibrationDraft | null {
+  const run = runs.find(({ id }) => id === draft.runId);
+  if (run?.status !== 'written') {
+    return findConnectionConflict(draft.viaController, tool.info)
+      ? { ...draft, step: 'setup' }
+      : draft;
+  }
+  const canBeChecked =
+    isEqual(tool.calibration, getWrittenCalibration(run)) && now - run.at <= MAX_READING_AGE_MS;
+  return canBeChecked || draft.asLeftRows.length > 0 ? draft : null;
+}
+
 /** Null for a rundown that gave no trustworthy torque. */
 export function createReadingRow(
   result: Result,
@@ -91,14 +109,16 @@ export function findConnectionConflict(
   return viaController ? 'controller_missing' : 'controller_unexpected';
 }
 
-/** True if a row is too old, or was measured with a calibration other than `calibration`. */
+/** True if a row is over a day from `recordedAt`, or was not measured with `calibration`. */
 export function hasOutdatedRow(
   rows: ReadingRow[],
   calibration: ToolCalibration,
-  now: number,
+  recordedAt: number,
 ): boolean {
   return rows.some(
-    row => !isEqual(row.toolCalibration, calibration) || now - row.capturedAt > MAX_READING_AGE_MS,
+    row =>
+      !isEqual(row.toolCalibration, calibration) ||
+      Math.abs(recordedAt - row.capturedAt) > MAX_READING_AGE_MS,
   );
 }
 

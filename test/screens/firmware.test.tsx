@@ -1,51 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import type { PackageOptions } from '@dev/firmware/buildPackage';
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { SimulatedUsb } from '@dev/simulator/SimulatedUsb';
-import { FakePhone } from '@test/fakes/FakePhone';
+import { advanceTime, pressButton, runExternalEvent } from '@test/support/app';
+import { buildSmallPackage } from '@test/support/firmware';
 import {
-  advanceTime,
-  pressButton,
-  renderApp,
-  renderConnectedApp,
-  restartApp,
-  runExternalEvent,
-} from '@test/support/app';
-import { buildSmallPackage, listPackages } from '@test/support/firmware';
-import { startServices } from '@test/support/services';
-
-const REBOOT_DURATION_MS = 1250;
-
-/** Stops on Tool Home, with version 2.5.0 listed. */
-async function renderWithListing({ tool = new SimulatedTool(), usb = new SimulatedUsb() } = {}) {
-  const phone = await FakePhone.create(usb);
-  await listPackages(phone, await startServices(phone), buildSmallPackage());
-  usb.attachTool(tool);
-  await renderApp(phone);
-  await pressButton('Connect');
-  await advanceTime(2000);
-  return { phone, tool };
-}
-
-async function chooseFile(phone: FakePhone, options?: PackageOptions) {
-  phone.setPickedFile('firmware.zip', buildSmallPackage(options).bytes);
-  await pressButton('Choose a file');
-}
-
-async function renderCheckStep(options?: PackageOptions, tool?: SimulatedTool) {
-  const app = await renderWithListing({ tool });
-  await pressButton('Firmware');
-  await chooseFile(app.phone, options);
-  return app;
-}
-
-/** Renders after each of the two reboots. */
-async function installFirmware() {
-  await pressButton('Install 2.5.0');
-  await advanceTime(REBOOT_DURATION_MS);
-  await advanceTime(REBOOT_DURATION_MS);
-}
+  chooseFile,
+  installFirmware,
+  REBOOT_DURATION_MS,
+  renderCheckStep,
+  renderWithListing,
+} from '@test/support/firmwareScreens';
 
 describe('an upgrade', () => {
   test('goes from the notice on Tool Home through the download to the new version', async () => {
@@ -64,6 +29,26 @@ describe('an upgrade', () => {
     await runExternalEvent(() => phone.openAttachment('attachment.bin', buildSmallPackage().bytes));
 
     expect(screen.getByRole('button', { name: 'Install 2.5.0' })).toBeVisible();
+  });
+
+  test('returns from the checks to the choice of a file on Back', async () => {
+    await renderCheckStep();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Installed version')).toBeVisible();
+  });
+
+  test('keeps the chosen file when an earlier download ends', async () => {
+    const { phone } = await renderWithListing();
+    phone.cloud.latencyMs = 1000;
+    await pressButton('Firmware');
+    await pressButton(/Version 2.5.0/);
+    await chooseFile(phone, { version: '2.6.0' });
+
+    await advanceTime(3000);
+
+    expect(screen.getByRole('button', { name: 'Install 2.6.0' })).toBeVisible();
   });
 
   test('ends on a Tool Home that offers no upgrade', async () => {
@@ -140,6 +125,16 @@ describe('an upgrade', () => {
     expect(tool.findPset(1)).toEqual(originalPset);
   });
 
+  test('that changed the factor leads to Calibration', async () => {
+    const { tool } = await renderCheckStep();
+    tool.faults.alterCalibrationOnUpgrade(1.05);
+    await installFirmware();
+
+    await pressButton('Calibration');
+
+    expect(screen.getByText('Prepare the reference')).toBeVisible();
+  });
+
   test('whose tool never returns ends with instructions, and then on Connect', async () => {
     const { phone } = await renderCheckStep();
     phone.usb.faults.skipEnumeration();
@@ -188,86 +183,3 @@ test.each([
     expect(screen.queryByRole('button', { name: /Install/ })).toBeNull();
   },
 );
-
-describe('after an unplug during the transfer', () => {
-  async function renderInterruptedUpgrade() {
-    const app = await renderCheckStep({}, new SimulatedTool({ windowSize: 1 }));
-    app.tool.faults.detachAtOffset(13 * 1024);
-    await installFirmware();
-    return app;
-  }
-
-  test('Connect says that an upgrade is unfinished', async () => {
-    await renderInterruptedUpgrade();
-
-    expect(screen.getByText('Plug in tool')).toBeVisible();
-    expect(screen.getByText(/Tool 24F01873 has 60% of version 2.5.0/)).toBeVisible();
-  });
-
-  test('Resume on Connect finishes the upgrade, also after an app restart', async () => {
-    const { phone, tool } = await renderInterruptedUpgrade();
-    await restartApp(phone);
-    await runExternalEvent(() => phone.usb.attachTool(tool));
-
-    await pressButton(/Resume/);
-    await advanceTime(REBOOT_DURATION_MS);
-
-    expect(screen.getByRole('heading', { name: 'Firmware 2.5.0 installed' })).toBeVisible();
-  });
-
-  test('connecting opens the recovery', async () => {
-    const { phone, tool } = await renderInterruptedUpgrade();
-    await runExternalEvent(() => phone.usb.attachTool(tool));
-
-    await pressButton('Connect');
-
-    expect(screen.getByText('Transfer interrupted')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Resume' })).toBeEnabled();
-  });
-
-  test('the notice for a tool that will not return can be dismissed', async () => {
-    await renderInterruptedUpgrade();
-
-    await pressButton(/Dismiss/);
-    await pressButton('Dismiss');
-
-    expect(screen.queryByText('A firmware upgrade is unfinished')).toBeNull();
-  });
-});
-
-describe('a tool that another phone left in its bootloader', () => {
-  function renderRecovery() {
-    const tool = new SimulatedTool();
-    tool.memory.mode = 'bootloader';
-    return renderConnectedApp(tool);
-  }
-
-  test('is recovered with a file, without a claim that its Psets are unchanged', async () => {
-    const { phone } = await renderRecovery();
-
-    await chooseFile(phone);
-    await pressButton('Install 2.5.0');
-    await pressButton('Install');
-    await advanceTime(REBOOT_DURATION_MS);
-
-    expect(screen.getByText(/Check its Psets and calibration/)).toBeVisible();
-  });
-
-  test('can return to the recovery after Back', async () => {
-    await renderRecovery();
-
-    await pressButton('Back');
-    await pressButton('Finish upgrade');
-
-    expect(screen.getByText('This tool is waiting for firmware')).toBeVisible();
-  });
-
-  test('can be disconnected after Back', async () => {
-    await renderRecovery();
-
-    await pressButton('Back');
-    await pressButton('Disconnect');
-
-    expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
-  });
-});

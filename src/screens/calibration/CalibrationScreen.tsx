@@ -4,10 +4,10 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { type CalibrationRecords, useCalibrationRecords } from '@/hooks/useCalibration';
 import { useConnectedTool } from '@/stores/useConnectionStore';
 
+import { CalibrationStep } from './components/CalibrationStep';
 import { MeasureStep } from './components/MeasureStep';
 import { ReviewStep } from './components/ReviewStep';
 import { SetupStep } from './components/SetupStep';
-import { StepScreen } from './components/StepScreen';
 import { WrittenStep } from './components/WrittenStep';
 import { useCalibrationFlow } from './useCalibrationFlow';
 
@@ -17,9 +17,9 @@ export function CalibrationScreen(): ReactElement {
     return <CurrentStep records={recordsQuery.data} />;
   }
   return (
-    <StepScreen step="setup">
+    <CalibrationStep step="setup">
       <QueryContent query={recordsQuery}>{() => null}</QueryContent>
-    </StepScreen>
+    </CalibrationStep>
   );
 }
 

@@ -1,6 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 
-import { type CalibrationDraft, createCalibrationDraft } from '@/domain/calibrationDraft';
+import {
+  type CalibrationDraft,
+  createCalibrationDraft,
+  resumeCalibrationDraft,
+} from '@/domain/calibrationDraft';
 import type { CalibrationRun } from '@/domain/calibrationRun';
 import type { ToolState } from '@/domain/tool';
 import type { CalibrationRecords } from '@/hooks/useCalibration';
@@ -21,7 +25,7 @@ export interface CalibrationFlow {
 
 /** The whole flow is one draft, so it continues at the same step after an unplug or a restart. */
 export function useCalibrationFlow({ runs, latestRun }: CalibrationRecords): CalibrationFlow {
-  const { calibrationService } = useServices();
+  const { calibrationService, settingsService } = useServices();
   const tool = useConnectedTool();
   const settings = useSettingsStore(state => state);
   const draftHandle = useDraft<CalibrationDraft>({
@@ -29,16 +33,20 @@ export function useCalibrationFlow({ runs, latestRun }: CalibrationRecords): Cal
     toolSerial: tool.info.serial,
     itemId: '',
   });
-  const draft = draftHandle.draft ?? createCalibrationDraft(tool.info, latestRun, settings);
+  const resumedDraft =
+    draftHandle.draft && resumeCalibrationDraft(draftHandle.draft, runs, tool, Date.now());
+  const draft = resumedDraft ?? createCalibrationDraft(tool.info, latestRun, settings);
 
   function updateDraft(changes: Partial<CalibrationDraft>): void {
     draftHandle.saveDraft({ ...draft, ...changes });
   }
 
-  function submitRun(): Promise<void> {
+  async function submitRun(): Promise<void> {
     const runId = createUuid();
     updateDraft({ step: 'review', runId });
-    return calibrationService.submitRun(runId, tool, draft);
+    // The audit entry takes its name from the settings, and must agree with the record.
+    await settingsService.updateSettings({ technicianName: draft.technicianName.trim() || null });
+    await calibrationService.submitRun(runId, tool, draft);
   }
 
   return {

@@ -1,8 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useOverlay } from '@/components/overlay/useOverlay';
 import { useServices } from '@/hooks/useServices';
 import type { ToolScreenProps } from '@/navigation/routes';
 import { getSessionInfo } from '@/services/ConnectionService';
@@ -18,24 +15,10 @@ import { SuccessStep } from './components/SuccessStep';
 
 /** The route outlives the connection, which ends at each of an upgrade's reboots. */
 export function FirmwareScreen({ navigation }: ToolScreenProps<'Firmware'>): ReactElement | null {
-  const { t } = useTranslation('firmware');
   const { upgradeService } = useServices();
-  const { confirmAction } = useOverlay();
   const info = useConnectionStore(getSessionInfo);
   const upgrade = useUpgradeStore(state => state);
   const isUnplugged = upgrade.phase === 'idle' && !info;
-
-  usePreventRemove(upgrade.phase === 'running', async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: t('leave.title'),
-      subtitle: t('leave.message'),
-      confirmLabel: t('leave.confirm'),
-      cancelLabel: t('leave.cancel'),
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
 
   useEffect(() => {
     if (isUnplugged) {

@@ -44,7 +44,8 @@ export class FirmwareDownloadService {
     try {
       await this.checkServerAccess(url);
       await fileStore.createDirectory(this.downloadDirectory);
-      this.checkStatusCode(url, await this.fetchFile(listedFirmware, packagePath, abortController));
+      const statusCode = await this.fetchFile(listedFirmware, packagePath, abortController);
+      this.checkStatusCode(url, statusCode);
       if ((await fileStore.computeSha256(packagePath)) !== sha256) {
         throw new AppError('firmware_corrupt', `The SHA-256 of ${url} is not the listed ${sha256}`);
       }

@@ -8,6 +8,7 @@ import {
 } from '@test/support/firmware';
 import { startServices } from '@test/support/services';
 
+const OTHER_ORIGIN_URL = 'https://files.example.com/CT-18P_2.5.0.zip';
 const samplePackage = buildSmallPackage();
 
 async function prepareDownload() {
@@ -15,8 +16,9 @@ async function prepareDownload() {
   const services = await startServices(phone);
   await listPackages(phone, services, samplePackage);
   const [listedFirmware] = await services.catalogueService.getFirmwareListing();
-  const downloadPackage = () => services.firmwareDownloadService.downloadPackage(listedFirmware);
-  return { phone, services, listedFirmware, downloadPackage };
+  const downloadPackage = (overrides = {}) =>
+    services.firmwareDownloadService.downloadPackage({ ...listedFirmware, ...overrides });
+  return { phone, services, downloadPackage };
 }
 
 describe('stored packages', () => {
@@ -125,13 +127,38 @@ describe('a download', () => {
     expect(phone.fileStore.listFilePaths()).toEqual([]);
   });
 
-  test('refuses a valid package whose SHA-256 is not the listed one', async () => {
-    const { services, listedFirmware } = await prepareDownload();
+  test('ends the session on a 401 from the API’s origin', async () => {
+    const { phone, services, downloadPackage } = await prepareDownload();
+    phone.cloud.setFault('unauthorized');
 
-    const download = services.firmwareDownloadService.downloadPackage({
-      ...listedFirmware,
-      sha256: '0'.repeat(64),
+    await expect(downloadPackage()).rejects.toThrow();
+
+    expect(services.accountService.store.getState().accessToken).toBeNull();
+  });
+
+  test('keeps the session on a 401 from another origin', async () => {
+    const { phone, services, downloadPackage } = await prepareDownload();
+    phone.cloud.setFault('unauthorized');
+
+    await expect(downloadPackage({ url: OTHER_ORIGIN_URL })).rejects.toMatchObject({
+      code: 'server_error',
     });
+
+    expect(services.accountService.store.getState().accessToken).not.toBeNull();
+  });
+
+  test('sends no access token to another origin', async () => {
+    const { phone, downloadPackage } = await prepareDownload();
+
+    await expect(downloadPackage({ url: OTHER_ORIGIN_URL })).rejects.toThrow();
+
+    expect(phone.cloud.requests.at(-1)).toEqual({ url: OTHER_ORIGIN_URL, headers: {} });
+  });
+
+  test('refuses a valid package whose SHA-256 is not the listed one', async () => {
+    const { downloadPackage } = await prepareDownload();
+
+    const download = downloadPackage({ sha256: '0'.repeat(64) });
 
     await expect(download).rejects.toMatchObject({ code: 'firmware_corrupt' });
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { FieldMessage } from '@/components/form/FieldMessage';
-import { ActionBar } from '@/components/layout/ActionBar';
+import { StepHeading } from '@/components/layout/StepHeading';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { getErrorCode } from '@/domain/appError';
 import { evaluateCalibration } from '@/domain/calibration';
@@ -11,10 +11,10 @@ import { getReadings, hasOutdatedRow, MIN_READING_COUNT } from '@/domain/calibra
 import { useAction } from '@/hooks/useAction';
 import type { CalibrationFlow } from '@/screens/calibration/useCalibrationFlow';
 
+import { CalibrationStep } from './CalibrationStep';
 import { FactorCard } from './FactorCard';
 import { FailureBanner } from './FailureBanner';
 import { ReadingTable } from './ReadingTable';
-import { StepHeading, StepScreen } from './StepScreen';
 
 export function MeasureStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   const { t } = useTranslation('calibration');
@@ -46,31 +46,27 @@ export function MeasureStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   }
 
   return (
-    <StepScreen
+    <CalibrationStep
       step="measure"
       submitCount={submitCount}
-      footer={
-        <ActionBar>
-          <Button
-            variant="secondary"
-            icon="arrow-left"
-            label={t('steps.setup')}
-            onPress={() => updateDraft({ step: 'setup' })}
-          />
-          <Button
-            icon="arrow-right"
-            label={t('steps.review')}
-            isDisabled={isOutdated}
-            onPress={openReview}
-          />
-        </ActionBar>
+      action={
+        <Button
+          icon="arrow-right"
+          label={t('steps.review')}
+          isDisabled={isOutdated}
+          onPress={openReview}
+        />
       }
+      onBack={() => updateDraft({ step: 'setup' })}
     >
       <StepHeading title={t('measure.title')} message={t('measure.message')} />
       {isOutdated && (
         <FailureBanner
           errorCode="calibration_outdated"
-          action={{ label: t('measure.startAgain'), onPress: () => updateDraft({ rows: [] }) }}
+          action={{
+            label: t('measure.startAgain'),
+            onPress: () => updateDraft({ step: 'setup', rows: [], runId: null }),
+          }}
         />
       )}
       <ReadingTable
@@ -87,6 +83,6 @@ export function MeasureStep({ flow }: { flow: CalibrationFlow }): ReactElement {
       {isComplete &&
         !isOutdated &&
         evaluation?.failedRules.map(rule => <FailureBanner key={rule} errorCode={rule} />)}
-    </StepScreen>
+    </CalibrationStep>
   );
 }

@@ -21,6 +21,7 @@ import {
 } from '@/domain/calibrationDraft';
 import { TORQUE_UNIT_SYMBOLS, type TorqueUnit } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describeDecimalError } from '@/i18n/describeDecimalError';
 import { useRundownCapture } from '@/screens/calibration/useRundownCapture';
 import { useConnectedTool } from '@/stores/useConnectionStore';
@@ -45,6 +46,9 @@ export function ReadingTable({
 }: ReadingTableProps): ReactElement {
   const { t } = useTranslation('calibration');
   const hasActivePset = useConnectedTool().status.activeSlot !== null;
+  const isLargeText = useIsLargeText();
+  const unit = TORQUE_UNIT_SYMBOLS[referenceUnit];
+  const firstEmptyRow = rows.find(row => row.referenceText === '');
   useRundownCapture(rows, onChange);
 
   return (
@@ -52,19 +56,22 @@ export function ReadingTable({
       <LockedToolBanner />
       {!hasActivePset && <Banner tone="warning" message={t('measure.noActivePset')} />}
       <ListCard>
-        <View style={[styles.cells, styles.header]}>
-          <AppText variant="caption" color="secondaryText" style={styles.toolCell}>
-            {t('measure.toolColumn', { unit: TORQUE_UNIT_SYMBOLS[referenceUnit] })}
-          </AppText>
-          <AppText variant="caption" color="secondaryText" style={styles.referenceCell}>
-            {t('measure.referenceColumn')}
-          </AppText>
-        </View>
+        {!isLargeText && (
+          <View style={[styles.cells, styles.header]}>
+            <AppText variant="caption" color="secondaryText" style={styles.toolCell}>
+              {t('measure.toolColumn', { unit })}
+            </AppText>
+            <AppText variant="caption" color="secondaryText" style={styles.flexibleCell}>
+              {t('record.referenceColumn', { unit })}
+            </AppText>
+          </View>
+        )}
         {rows.map((row, index) => (
           <ReadingTableRow
             key={row.cycleNumber}
             number={index + 1}
             row={row}
+            autoFocus={row === firstEmptyRow}
             referenceUnit={referenceUnit}
             hasSubmitted={hasSubmitted}
             onChangeText={referenceText =>
@@ -89,6 +96,7 @@ export function ReadingTable({
 interface ReadingTableRowProps extends Pick<ReadingTableProps, 'referenceUnit' | 'hasSubmitted'> {
   number: number;
   row: ReadingRow;
+  autoFocus: boolean;
   onChangeText(referenceText: string): void;
   onRedo(): void;
 }
@@ -96,6 +104,7 @@ interface ReadingTableRowProps extends Pick<ReadingTableProps, 'referenceUnit' |
 function ReadingTableRow({
   number,
   row,
+  autoFocus,
   referenceUnit,
   hasSubmitted,
   onChangeText,
@@ -104,6 +113,7 @@ function ReadingTableRow({
   const { t } = useTranslation('calibration');
   const { t: translateCommon } = useTranslation();
   const { formatMeasuredTorque, torqueSymbol } = useFormatters(referenceUnit);
+  const isLargeText = useIsLargeText();
 
   function getErrorMessage(): string | null {
     const reference = parseReference(row.referenceText);
@@ -116,23 +126,28 @@ function ReadingTableRow({
   }
 
   const errorMessage = getErrorMessage();
+  // Large text needs the row's whole width for the field, and has no column headers to show the unit.
+  const unit = isLargeText ? torqueSymbol : undefined;
+  const referenceField = (
+    <NumberField
+      isLabelHidden={!isLargeText}
+      autoFocus={autoFocus}
+      label={t('measure.referenceLabel', { number })}
+      value={row.referenceText}
+      suffix={unit}
+      hasError={errorMessage !== null}
+      onChangeText={onChangeText}
+    />
+  );
+
   return (
     <View style={styles.row}>
       <View style={styles.cells}>
         <NumberBadge number={number} />
-        <View style={styles.toolCell}>
-          <Measurement value={formatMeasuredTorque(row.toolNm)} />
+        <View style={isLargeText ? styles.flexibleCell : styles.toolCell}>
+          <Measurement value={formatMeasuredTorque(row.toolNm)} unit={unit} />
         </View>
-        <View style={styles.referenceCell}>
-          <NumberField
-            isLabelHidden
-            label={t('measure.referenceLabel', { number })}
-            value={row.referenceText}
-            suffix={torqueSymbol}
-            hasError={errorMessage !== null}
-            onChangeText={onChangeText}
-          />
-        </View>
+        {!isLargeText && <View style={styles.flexibleCell}>{referenceField}</View>}
         <View style={styles.redoCell}>
           <IconButton
             icon="restore"
@@ -142,6 +157,7 @@ function ReadingTableRow({
           />
         </View>
       </View>
+      {isLargeText && referenceField}
       {errorMessage !== null && <FieldMessage message={errorMessage} />}
     </View>
   );
@@ -152,7 +168,7 @@ const styles = StyleSheet.create({
   // Skips the widths of a row's number badge and redo button.
   header: { paddingLeft: 60, paddingRight: 52, paddingVertical: 10 },
   cells: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  toolCell: { flex: 1 },
-  referenceCell: { flex: 2 },
+  toolCell: { width: 80 },
+  flexibleCell: { flex: 1 },
   redoCell: { marginHorizontal: -GAP },
 });

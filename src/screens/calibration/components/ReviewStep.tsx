@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ChangeList } from '@/components/common/ChangeList';
 import { FigureStrip } from '@/components/common/FigureStrip';
-import { ActionBar } from '@/components/layout/ActionBar';
+import { StepHeading } from '@/components/layout/StepHeading';
 import {
   type CalibrationEvaluation,
   type CalibrationReading,
@@ -14,15 +14,16 @@ import {
   evaluateCalibration,
   getCalibrationDueDate,
 } from '@/domain/calibration';
-import { getReadings } from '@/domain/calibrationDraft';
+import { type CalibrationDraft, getReadings } from '@/domain/calibrationDraft';
 import { ERROR_TOLERANCE } from '@/domain/calibrationRun';
 import { useAction } from '@/hooks/useAction';
 import type { CalibrationFlow } from '@/screens/calibration/useCalibrationFlow';
 import { useCalibrationFormatters } from '@/screens/calibration/useCalibrationFormatters';
 
+import { CalibrationStep } from './CalibrationStep';
 import { FactorCard } from './FactorCard';
 import { FailureBanner } from './FailureBanner';
-import { StepHeading, StepScreen } from './StepScreen';
+import { RecordSectionCard } from './RecordSectionCard';
 
 export function ReviewStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   const { t } = useTranslation(['calibration', 'common']);
@@ -33,30 +34,31 @@ export function ReviewStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   const readings = getReadings(draft.rows, draft.referenceUnit);
   const evaluation = evaluateCalibration(readings, calibrationFactor);
 
+  function editReadings(): void {
+    updateDraft({ step: 'measure' });
+  }
+
   return (
-    <StepScreen
+    <CalibrationStep
       step={writeFactor.isPending ? 'write' : 'review'}
-      footer={
-        <ActionBar>
+      action={
+        evaluation.isAccepted ? (
           <Button
-            variant={evaluation.isAccepted ? 'secondary' : 'primary'}
-            label={t('review.editReadings')}
-            isDisabled={writeFactor.isPending}
-            onPress={() => updateDraft({ step: 'measure' })}
+            icon="upload"
+            label={t('common:write')}
+            isBusy={writeFactor.isPending}
+            onPress={writeFactor.run}
           />
-          {evaluation.isAccepted && (
-            <Button
-              icon="upload"
-              label={t('common:write')}
-              isBusy={writeFactor.isPending}
-              onPress={writeFactor.run}
-            />
-          )}
-        </ActionBar>
+        ) : (
+          <Button icon="arrow-left" label={t('review.editReadings')} onPress={editReadings} />
+        )
       }
+      isWriting={writeFactor.isPending}
+      onBack={editReadings}
     >
       {evaluation.isAccepted ? (
         <AcceptedSummary
+          draft={draft}
           previousFactor={calibrationFactor}
           readings={readings}
           evaluation={evaluation}
@@ -70,17 +72,19 @@ export function ReviewStep({ flow }: { flow: CalibrationFlow }): ReactElement {
           <FactorCard currentFactor={calibrationFactor} evaluation={evaluation} />
         </>
       )}
-    </StepScreen>
+    </CalibrationStep>
   );
 }
 
 interface AcceptedSummaryProps {
+  draft: CalibrationDraft;
   previousFactor: number;
   readings: CalibrationReading[];
   evaluation: CalibrationEvaluation;
 }
 
 function AcceptedSummary({
+  draft,
   previousFactor,
   readings,
   evaluation,
@@ -90,6 +94,14 @@ function AcceptedSummary({
     useCalibrationFormatters();
   const toolError = computeToolError(readings);
   const deviationKey = toolError < 0 ? 'review.readsLow' : 'review.readsHigh';
+  const facts = [
+    { label: t('setup.reference'), value: draft.referenceSerial },
+    { label: t('setup.referenceCertificate'), value: draft.referenceCertificate },
+    {
+      label: t('record.technician'),
+      value: draft.technicianName.trim() || t('record.notRecorded'),
+    },
+  ];
 
   return (
     <>
@@ -131,6 +143,7 @@ function AcceptedSummary({
           message={t('review.productRisk', { tolerance: formatPercent(ERROR_TOLERANCE) })}
         />
       )}
+      <RecordSectionCard section={{ title: t('record.title'), facts }} />
       <Banner tone="info" message={t('review.effect')} />
     </>
   );

@@ -11,44 +11,41 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { ActionBar } from '@/components/layout/ActionBar';
+import { StepHeading } from '@/components/layout/StepHeading';
+import { useOverlay } from '@/components/overlay/useOverlay';
 import { AppError } from '@/domain/appError';
 import {
   DETAIL_FIELDS,
+  type DetailField,
   findConnectionConflict,
   findDetailError,
   MAX_DETAIL_LENGTH,
 } from '@/domain/calibrationDraft';
 import { TORQUE_UNIT_SYMBOLS, TORQUE_UNITS } from '@/domain/units';
-import { useAction } from '@/hooks/useAction';
-import { useServices } from '@/hooks/useServices';
 import type { ToolNavigation } from '@/navigation/routes';
 import type { CalibrationFlow } from '@/screens/calibration/useCalibrationFlow';
 
+import { CalibrationStep } from './CalibrationStep';
 import { FailureBanner } from './FailureBanner';
-import { StepHeading, StepScreen } from './StepScreen';
 
 export function SetupStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   const { t } = useTranslation(['calibration', 'common']);
   const navigation = useNavigation<ToolNavigation>();
-  const { settingsService } = useServices();
+  const { showError } = useOverlay();
   const [submitCount, setSubmitCount] = useState(0);
   const { tool, draft, updateDraft } = flow;
   const conflictCode = findConnectionConflict(draft.viaController, tool.info);
 
-  const startMeasuring = useAction(async () => {
-    if (conflictCode) {
-      throw new AppError(conflictCode, `viaController is ${draft.viaController}`);
-    }
+  function startMeasuring(): void {
     setSubmitCount(submitCount + 1);
-    if (DETAIL_FIELDS.every(field => findDetailError(draft, field) === null)) {
-      // The audit entry takes its name from the settings, and must agree with the record.
-      await settingsService.updateSettings({ technicianName: draft.technicianName.trim() || null });
+    if (conflictCode) {
+      showError(new AppError(conflictCode, `viaController is ${draft.viaController}`));
+    } else if (DETAIL_FIELDS.every(field => findDetailError(draft, field) === null)) {
       updateDraft({ step: 'measure' });
     }
-  });
+  }
 
-  function renderDetailField(field: (typeof DETAIL_FIELDS)[number]): ReactElement {
+  function renderDetailField(field: DetailField): ReactElement {
     const errorCode = submitCount > 0 ? findDetailError(draft, field) : null;
     const errorMessages = {
       empty: t('setup.required'),
@@ -66,14 +63,10 @@ export function SetupStep({ flow }: { flow: CalibrationFlow }): ReactElement {
   }
 
   return (
-    <StepScreen
+    <CalibrationStep
       step="setup"
       submitCount={submitCount}
-      footer={
-        <ActionBar>
-          <Button icon="arrow-right" label={t('setup.start')} onPress={startMeasuring.run} />
-        </ActionBar>
-      }
+      action={<Button icon="arrow-right" label={t('setup.start')} onPress={startMeasuring} />}
     >
       <StepHeading title={t('setup.title')} message={t('setup.message')} />
       <SegmentedControl
@@ -108,6 +101,6 @@ export function SetupStep({ flow }: { flow: CalibrationFlow }): ReactElement {
           }
         />
       </ListCard>
-    </StepScreen>
+    </CalibrationStep>
   );
 }

@@ -6,18 +6,18 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FigureStrip } from '@/components/common/FigureStrip';
-import { ActionBar } from '@/components/layout/ActionBar';
+import { StepHeading } from '@/components/layout/StepHeading';
 import { computeToolError, getCalibrationDueDate } from '@/domain/calibration';
 import { getReadings } from '@/domain/calibrationDraft';
-import { type CalibrationRun, isWithinTolerance } from '@/domain/calibrationRun';
+import { type CalibrationRun, ERROR_TOLERANCE, isWithinTolerance } from '@/domain/calibrationRun';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import type { ToolNavigation } from '@/navigation/routes';
 import type { CalibrationFlow } from '@/screens/calibration/useCalibrationFlow';
 import { useCalibrationFormatters } from '@/screens/calibration/useCalibrationFormatters';
 
+import { CalibrationStep } from './CalibrationStep';
 import { ReadingTable } from './ReadingTable';
-import { StepHeading, StepScreen } from './StepScreen';
 
 interface WrittenStepProps {
   flow: CalibrationFlow;
@@ -27,7 +27,7 @@ interface WrittenStepProps {
 /** Confirms the write, and takes the optional as-left readings. */
 export function WrittenStep({ flow, run }: WrittenStepProps): ReactElement {
   const { t } = useTranslation('calibration');
-  const { formatFactor, formatToolError, formatDate } = useCalibrationFormatters();
+  const { formatFactor, formatToolError, formatDate, formatPercent } = useCalibrationFormatters();
   const navigation = useNavigation<ToolNavigation>();
   const { calibrationService } = useServices();
   const [submitCount, setSubmitCount] = useState(0);
@@ -52,19 +52,19 @@ export function WrittenStep({ flow, run }: WrittenStepProps): ReactElement {
       : { value: '–' };
 
   return (
-    <StepScreen
-      step="completed"
+    <CalibrationStep
+      step="done"
       submitCount={submitCount}
-      footer={
-        <ActionBar>
-          <Button
-            variant={rows.length > 0 ? 'primary' : 'secondary'}
-            label={t(rows.length > 0 ? 'written.finish' : 'written.finishUnchecked')}
-            isBusy={finishCalibration.isPending}
-            onPress={finishCalibration.run}
-          />
-        </ActionBar>
+      action={
+        <Button
+          variant={rows.length > 0 ? 'primary' : 'secondary'}
+          label={t(rows.length > 0 ? 'written.finish' : 'written.finishUnchecked')}
+          isBusy={finishCalibration.isPending}
+          onPress={finishCalibration.run}
+        />
       }
+      // Leaving would keep the as-left readings, and so a failed check, out of the record.
+      onBack={rows.length > 0 ? finishCalibration.run : undefined}
     >
       <Banner
         tone="ok"
@@ -93,6 +93,14 @@ export function WrittenStep({ flow, run }: WrittenStepProps): ReactElement {
           ]}
         />
       </Card>
-    </StepScreen>
+      {!isWithinTolerance(readings) && (
+        <Banner
+          tone="nok"
+          message={t('outcomes.out_of_tolerance.message', {
+            tolerance: formatPercent(ERROR_TOLERANCE),
+          })}
+        />
+      )}
+    </CalibrationStep>
   );
 }

@@ -17,6 +17,7 @@ import { VersionCard } from './VersionCard';
 
 export function CheckStep({ job, check }: CheckedUpgrade): ReactElement {
   const { t } = useTranslation('firmware');
+  const { upgradeService } = useServices();
   const { formatByteCount } = useFormatters();
   const { model, version, imageLength } = job.file;
   const isFileUsable = !check.failures.model && !check.failures.checksum;
@@ -33,6 +34,7 @@ export function CheckStep({ job, check }: CheckedUpgrade): ReactElement {
           <AnotherFileButton variant="primary" />
         )
       }
+      onBack={() => upgradeService.resetState()}
     >
       <VersionCard
         label={t('check.chosenVersion')}
@@ -45,7 +47,6 @@ export function CheckStep({ job, check }: CheckedUpgrade): ReactElement {
         <Banner tone="info" message={t('check.snapshotNote')} />
       )}
       {!hasPassed && <Banner tone="info" message={t('check.nothingSent')} />}
-      {isFileUsable && <AnotherFileButton variant="text" />}
     </FirmwareStep>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import type { AppErrorCode } from '@/domain/appError';
 import { isImageSent, type UpgradeJob } from '@/domain/firmware/upgradeJob';
@@ -47,7 +48,9 @@ export function FailureStep({ job, failureCode }: FailureStepProps): ReactElemen
         )
       }
     >
-      <EmptyState icon="alert-circle-outline" tone="nok" title={title} message={remedy} />
+      <Card>
+        <EmptyState icon="alert-circle-outline" tone="nok" title={title} message={remedy} />
+      </Card>
     </FirmwareStep>
   );
 }

@@ -94,8 +94,8 @@ function SelectableOption({
   const selectOption = useAction(async () => {
     const file =
       option.file ?? (await firmwareDownloadService.downloadPackage(option.listedFirmware));
-    // The user may have left during the download.
-    if (navigation.isFocused()) {
+    // During the download, the user may have left or chosen another file.
+    if (navigation.isFocused() && upgradeService.store.getState().phase === 'idle') {
       await upgradeService.selectFile(info, file);
     }
   });

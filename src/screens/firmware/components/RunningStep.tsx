@@ -19,6 +19,7 @@ export function RunningStep({
 
   return (
     <FirmwareStep
+      isWriting
       step={stage === 'verifying' || stage === 'rebooting' ? 'verify' : 'send'}
       job={job}
     >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
+import { ButtonRow } from '@/components/common/ButtonRow';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Icon } from '@/components/common/Icon';
@@ -24,28 +25,24 @@ interface SuccessStepProps {
 export function SuccessStep({ job, changes }: SuccessStepProps): ReactElement {
   const { t } = useTranslation(['firmware', 'common']);
   const navigation = useNavigation<ToolNavigation>();
-  const { toolSerial, snapshotId, baseline } = job;
+  const { toolSerial, baseline } = job;
   const hasChanges = hasUpgradeChanges(changes);
 
   return (
     <FirmwareStep
-      step="finished"
+      step="done"
       job={job}
       action={
-        hasChanges && snapshotId ? (
-          <Button
-            icon="backup-restore"
-            label={t('outcome.restoreSnapshot')}
-            onPress={() => navigation.navigate('Restore', { backupId: snapshotId })}
-          />
+        hasChanges ? (
+          <RemedyButtons job={job} changes={changes} />
         ) : (
-          <Button label={t('common:done')} onPress={navigation.goBack} />
+          <Button icon="check" label={t('common:done')} onPress={navigation.goBack} />
         )
       }
     >
       <Card>
         <EmptyState
-          icon={hasChanges ? 'alert-outline' : 'check-circle'}
+          icon={hasChanges ? 'alert-outline' : 'check-bold'}
           tone={hasChanges ? 'warning' : 'ok'}
           title={t('outcome.title', { version: job.file.version })}
           message={t(hasChanges ? 'outcome.changedMessage' : 'outcome.message', { toolSerial })}
@@ -60,10 +57,34 @@ export function SuccessStep({ job, changes }: SuccessStepProps): ReactElement {
   );
 }
 
+/** A restore leaves the calibration factor as it is, so a changed factor has its own button. */
+function RemedyButtons({ job: { snapshotId }, changes }: SuccessStepProps): ReactElement {
+  const { t } = useTranslation(['firmware', 'calibration']);
+  const navigation = useNavigation<ToolNavigation>();
+  const hasPsetChanges = changes.changedSlots.length > 0;
+  return (
+    <ButtonRow>
+      {snapshotId !== null && (
+        <Button
+          variant={hasPsetChanges ? 'primary' : 'secondary'}
+          label={t('outcome.restoreSnapshot')}
+          onPress={() => navigation.navigate('Restore', { backupId: snapshotId })}
+        />
+      )}
+      {changes.factorChange && (
+        <Button
+          variant={hasPsetChanges ? 'secondary' : 'primary'}
+          label={t('calibration:title')}
+          onPress={() => navigation.navigate('Calibration')}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
 function BaselineComparison({ changedSlots, factorChange }: UpgradeChanges): ReactElement {
   const { t } = useTranslation('firmware');
   const { formatNumber } = useFormatters();
-  const navigation = useNavigation<ToolNavigation>();
   const unchangedIcon = <Icon name="check-circle" color="ok" />;
   const changedIcon = <Icon name="alert" color="warning" />;
 
@@ -84,14 +105,13 @@ function BaselineComparison({ changedSlots, factorChange }: UpgradeChanges): Rea
       )}
       {factorChange ? (
         <ListRow
-          hasChevron
+          accessible
           leading={changedIcon}
           title={t('outcome.factorChanged')}
           subtitle={t('outcome.factorRemedy', {
             previous: formatNumber(factorChange.previous, 3, 4),
             next: formatNumber(factorChange.next, 3, 4),
           })}
-          onPress={() => navigation.navigate('Calibration')}
         />
       ) : (
         <ListRow leading={unchangedIcon} title={t('outcome.factorUnchanged')} />
