@@ -34,16 +34,16 @@ export function FlowScreen({
   children,
   ...headerProps
 }: FlowScreenProps): ReactElement {
-  const { t } = useTranslation('firmware');
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmAction } = useOverlay();
 
   function confirmLeaving(): Promise<boolean> {
     return confirmAction({
-      title: t('leave.title'),
-      subtitle: t('leave.message'),
-      confirmLabel: t('leave.confirm'),
-      cancelLabel: t('leave.cancel'),
+      title: t('leaveFlow.title'),
+      subtitle: t('leaveFlow.message'),
+      confirmLabel: t('leaveFlow.confirm'),
+      cancelLabel: t('leaveFlow.cancel'),
     });
   }
 
