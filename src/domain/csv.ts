@@ -22,9 +22,14 @@ export function formatCsvRows(rows: CsvCell[][], languageTag: string): string {
   return `${text}\r\n`;
 }
 
+/** ISO 8601 with the local offset. */
+export function formatCsvTime(time: Date | number): string {
+  return format(time, "yyyy-MM-dd'T'HH:mm:ssxxx");
+}
+
 function formatCell(cell: CsvCell, hasDecimalComma: boolean): string {
   if (cell instanceof Date) {
-    return format(cell, "yyyy-MM-dd'T'HH:mm:ssxxx");
+    return formatCsvTime(cell);
   }
   if (typeof cell === 'number') {
     return hasDecimalComma ? String(cell).replace('.', ',') : String(cell);

@@ -1,19 +1,19 @@
 import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Change } from '@/components/common/ChangeList';
 import type { Pset } from '@/domain/pset';
 import { diffPsets, type ParameterDifference, type PsetSetting } from '@/domain/psetDiff';
 import { TORQUE_UNIT_SYMBOLS, type TorqueUnit } from '@/domain/units';
 
+import { useMemoizedTranslation } from './useMemoizedTranslation';
 import { type PsetFormatters, usePsetFormatters } from './usePsetFormatters';
 
 type DescribePsetChanges = (previous: Pset | null, next: Pset | null) => Change[];
 
 /** Null is an empty slot. `torqueUnit` defaults to the unit chosen in Settings. */
 export function useDescribePsetChanges(torqueUnit?: TorqueUnit): DescribePsetChanges {
-  const { t } = useTranslation(['psets', 'common']);
+  const { t } = useMemoizedTranslation(['psets', 'common']);
   const formatters = usePsetFormatters(torqueUnit);
   const storedUnitFormatters = usePsetFormatters('Nm');
 

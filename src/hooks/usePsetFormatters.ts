@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PsetSetting } from '@/domain/psetDiff';
 import { type Parameter, PARAMETER_QUANTITIES } from '@/domain/psetParameters';
 import type { TorqueUnit } from '@/domain/units';
 
 import { useFormatters } from './useFormatters';
+import { useMemoizedTranslation } from './useMemoizedTranslation';
 
 /** The editor has no value for a field whose text cannot be parsed. */
 type OptionalValue = number | null | undefined;
@@ -32,7 +32,7 @@ export interface PsetFormatters {
 
 /** `torqueUnit` defaults to the unit chosen in Settings. */
 export function usePsetFormatters(torqueUnit?: TorqueUnit): PsetFormatters {
-  const { t } = useTranslation(['psets', 'common']);
+  const { t } = useMemoizedTranslation(['psets', 'common']);
   const formatters = useFormatters(torqueUnit);
 
   return useMemo(() => {

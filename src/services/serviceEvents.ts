@@ -9,6 +9,7 @@ export type RecordTopic =
   | 'curves'
   | 'virtualPsets'
   | 'backups'
+  | 'snapshots'
   | 'catalogues'
   | 'calibrations'
   | 'firmware'
