@@ -27,6 +27,24 @@ test('resolves with an HTTP error status', async () => {
   await expect(download).resolves.toEqual({ statusCode: 401 });
 });
 
+test('resolves with the status of an empty error reply, which Android rejects', async () => {
+  const nativeResult = Promise.reject(new Error('Stream closed'));
+  const { download, nativeOptions } = startDownload({ nativeResult });
+
+  nativeOptions.begin({ statusCode: 401 });
+
+  await expect(download).resolves.toEqual({ statusCode: 401 });
+});
+
+test('rejects if the transfer fails after a successful status', async () => {
+  const nativeResult = Promise.reject(new Error('unexpected end of stream'));
+  const { download, nativeOptions } = startDownload({ nativeResult });
+
+  nativeOptions.begin({ statusCode: 200 });
+
+  await expect(download).rejects.toThrow('unexpected end of stream');
+});
+
 test('rejects on a network failure', async () => {
   const { download } = startDownload({ nativeResult: Promise.reject(new Error('timeout')) });
 

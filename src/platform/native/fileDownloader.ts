@@ -1,3 +1,5 @@
+import { HttpStatusCode } from 'axios';
+
 import type { DownloadRequest, FileDownloader } from '@/platform/files';
 
 import { detectFullDisk, type FileSystem } from './fileSystem';
@@ -25,6 +27,12 @@ function downloadFile(
       cacheable: false,
       connectionTimeout: timeoutMs,
       readTimeout: timeoutMs,
+      // Android rejects an error reply that has no body, but reports its status here first.
+      begin: ({ statusCode }) => {
+        if (statusCode >= HttpStatusCode.MultipleChoices) {
+          resolve({ statusCode });
+        }
+      },
       progressInterval: PROGRESS_INTERVAL_MS,
       progress: ({ bytesWritten, contentLength }) =>
         onProgress(bytesWritten, contentLength < 0 ? null : contentLength),
