@@ -45,6 +45,10 @@ export interface ZipArchiver {
   createArchive(sourcePaths: string[], archivePath: string): Promise<void>;
   /** Each entry's name and the uncompressed size that it declares. Rejects if the file is not a zip. */
   listEntries(archivePath: string): Promise<{ name: string; byteCount: number }[]>;
+  /**
+   * For an archive without directories. If its entries exceed their declared sizes, this may
+   * truncate `archivePath` and reject.
+   */
   extractArchive(archivePath: string, outputDirectory: string): Promise<void>;
 }
 

@@ -40,6 +40,8 @@ export function createFakeFileSystem(initialFiles: Record<string, string> = {}) 
       getFile(path);
       files.delete(path);
     },
+    mkdir: jest.fn(),
+    readDir: jest.fn(),
     downloadFile: jest.fn(),
     stopDownload: jest.fn(),
   };

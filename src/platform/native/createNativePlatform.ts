@@ -5,6 +5,7 @@ import * as fileSystem from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Linking } from 'react-native';
+import * as zipLibrary from 'react-native-zip-archive';
 
 import type { Platform } from '@/platform/platform';
 import { createRemoteCloud } from '@/platform/remoteCloud';
@@ -40,7 +41,7 @@ export function createNativePlatform(serverUrl: string): Platform {
     fileDownloader: createFileDownloader(fileSystem),
     filePicker: createFilePicker(fileStore),
     incomingFiles: createIncomingFiles(Linking, claimFile),
-    zipArchiver: createZipArchiver(fileSystem, fileStore),
+    zipArchiver: createZipArchiver(zipLibrary, fileSystem, fileStore),
     shareSheet,
     datePicker,
     keepAwake: { activate: activateKeepAwake, deactivate: deactivateKeepAwake },
