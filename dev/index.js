@@ -1,4 +1,5 @@
 // The phone entry point for development: native storage and sharing, with simulated tools.
+import { Storage } from '@op-engineering/op-sqlite';
 import { AppRegistry } from 'react-native';
 
 import { App } from '@/App';
@@ -8,12 +9,11 @@ import { FirmwareSection } from '@dev/firmware/FirmwareSection';
 import { SampleAttachments } from '@dev/firmware/SampleAttachments';
 import { DevPanel } from '@dev/panel/DevPanel';
 import { DevShell } from '@dev/panel/DevShell';
-import { createScenario } from '@dev/simulator/scenarios';
-import { BENCHMARK_LINK } from '@dev/simulator/SimulatedUsb';
+import { loadStoredScenario } from '@dev/simulator/storedScenario';
 
 import { name as appName } from '../app.json';
 
-const scenario = createScenario('default', { link: BENCHMARK_LINK });
+const scenario = loadStoredScenario(new Storage({ name: 'simulator.sqlite' }));
 const nativePlatform = createNativePlatform('http://localhost:5170');
 const attachments = new SampleAttachments(nativePlatform.incomingFiles, nativePlatform.fileStore);
 const platform = { ...nativePlatform, usbSerial: scenario.usb, incomingFiles: attachments };
