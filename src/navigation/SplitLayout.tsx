@@ -5,6 +5,7 @@ import {
   type NavigationState,
   type ParamListBase,
 } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -66,7 +67,11 @@ function createListNavigation(navigation: Navigation, listRouteIndex: number): N
       if (!state.routeNames.includes(name)) {
         return CommonActions.navigate(name, params);
       }
-      const routes = [...state.routes.slice(0, listRouteIndex + 1), { name, params }];
+      // A new route would remount the detail that is already open, and discard its state.
+      const currentRoute = state.routes[listRouteIndex + 1];
+      const isOpen = currentRoute?.name === name && isEqual(currentRoute.params, params);
+      const detailRoute = isOpen ? currentRoute : { name, params };
+      const routes = [...state.routes.slice(0, listRouteIndex + 1), detailRoute];
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
   }

@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { fillField, openTab, pressButton, renderConnectedApp } from '@test/support/app';
+import { LANDSCAPE_WINDOW, PORTRAIT_WINDOW, resizeWindow } from '@test/support/device';
+import { renderEditor } from '@test/support/psetEditor';
+
+test('rotating twice keeps the state that no draft stores', async () => {
+  await renderEditor(3);
+  await pressButton(/^Common Settings/);
+
+  await resizeWindow(LANDSCAPE_WINDOW);
+  await resizeWindow(PORTRAIT_WINDOW);
+
+  expect(screen.getByRole('button', { name: /^Common Settings/ })).toBeExpanded();
+});
+
+test('a sheet still saves its text after its list has moved to the left pane', async () => {
+  await renderConnectedApp();
+  await openTab('Settings');
+  await pressButton(/^Technician name/);
+  await fillField('Name', 'Ana Ruiz');
+
+  await resizeWindow(LANDSCAPE_WINDOW);
+  await pressButton('Save');
+
+  expect(screen.getByText('Ana Ruiz')).toBeOnTheScreen();
+});
