@@ -8,7 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
-import { RADII } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, RADII } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 
 import type { TabParamList } from './routes';
@@ -95,5 +95,6 @@ const useStyles = createStylesHook(palette => ({
   },
   tab: { alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: RADII.card },
   barTab: { flexGrow: 1, minWidth: '23%', minHeight: 60 },
-  railTab: { width: 96, minHeight: 72 },
+  // Shrinks on a phone in landscape.
+  railTab: { width: 96, height: 72, minHeight: MIN_TOUCH_SIZE, flexShrink: 1 },
 }));

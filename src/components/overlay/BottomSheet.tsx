@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { GAP, RADII } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
 
@@ -33,6 +34,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = useIsKeyboardVisible() ? 0 : insets.bottom;
   const { height } = useSafeAreaFrame();
   const visibility = useVisibilityAnimation(isOpen, onHidden);
   const translateY = visibility.interpolate({ inputRange: [0, 1], outputRange: [height, 0] });
@@ -58,7 +60,11 @@ export function BottomSheet({
   );
 
   return (
-    <KeyboardAvoidingView aria-hidden={!isOpen} behavior="padding" style={styles.container}>
+    <KeyboardAvoidingView
+      aria-hidden={!isOpen}
+      behavior="padding"
+      style={[styles.container, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <Animated.View aria-hidden style={[styles.scrim, { opacity: visibility }]}>
         <Pressable tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       </Animated.View>
@@ -66,7 +72,7 @@ export function BottomSheet({
         onAccessibilityEscape={onDismiss}
         style={[
           styles.sheet,
-          { marginTop: insets.top + GAP, paddingBottom: insets.bottom + GAP },
+          { marginTop: insets.top + GAP, paddingBottom: bottomInset + GAP },
           { transform: [{ translateY }] },
         ]}
       >

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { useIsHeightConstrained } from '@/hooks/useIsHeightConstrained';
 import { GAP, SCREEN_MARGIN } from '@/theme/metrics';
 
 interface SheetContentProps {
@@ -14,7 +15,7 @@ interface SheetContentProps {
   footer?: ReactNode;
 }
 
-/** The layout inside every bottom sheet. */
+/** The layout inside every bottom sheet. Above a landscape keyboard it is one row without titles. */
 export function SheetContent({
   title,
   subtitle,
@@ -22,15 +23,16 @@ export function SheetContent({
   children,
   footer,
 }: SheetContentProps): ReactElement {
+  const isRow = useIsHeightConstrained();
   return (
-    <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
+    <View role="dialog" aria-modal aria-label={title} style={[styles.dialog, isRow && styles.row]}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
         {illustration && <View style={styles.illustration}>{illustration}</View>}
-        <View style={styles.titles}>
+        <View style={[styles.titles, isRow && styles.hidden]}>
           <AppText role="heading" variant="heading" align="center">
             {title}
           </AppText>
@@ -42,7 +44,7 @@ export function SheetContent({
         </View>
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={isRow ? styles.rowFooter : styles.footer}>{footer}</View>}
     </View>
   );
 }
@@ -53,4 +55,7 @@ const styles = StyleSheet.create({
   illustration: { alignItems: 'center' },
   titles: { gap: 2, paddingBottom: 2 },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SCREEN_MARGIN },
+  row: { flexDirection: 'row' },
+  rowFooter: { width: '52%', alignSelf: 'flex-end', paddingRight: SCREEN_MARGIN },
+  hidden: { display: 'none' },
 });

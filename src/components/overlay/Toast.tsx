@@ -24,7 +24,7 @@ interface ToastProps extends ToastContent {
 /** A short notice at the top. Touches pass through it to the header below. */
 export function Toast({ message, tone, onHidden }: ToastProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(true);
   const opacity = useVisibilityAnimation(isVisible, onHidden);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [-GAP, 0] });
@@ -36,7 +36,7 @@ export function Toast({ message, tone, onHidden }: ToastProps): ReactElement {
   }, [message]);
 
   return (
-    <View style={[styles.container, { top: insets.top }]}>
+    <View style={[styles.container, { top, left, right }]}>
       <Animated.View role="status" style={[styles.toast, { opacity, transform: [{ translateY }] }]}>
         <Icon name={NOTICE_ICONS[tone]} color={tone} />
         <AppText variant="bodyStrong" style={styles.message}>
@@ -50,9 +50,8 @@ export function Toast({ message, tone, onHidden }: ToastProps): ReactElement {
 const useStyles = createStylesHook(palette => ({
   container: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
     alignItems: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 6,
     pointerEvents: 'none',
   },
