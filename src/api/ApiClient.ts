@@ -81,8 +81,8 @@ export class ApiClient {
 
   async listFirmware(): Promise<ListedFirmware[]> {
     const { items } = parseReply(firmwareListSchema, await this.http.get('/firmware'));
-    const baseUrl = `${this.platform.cloud.baseUrl}/`;
-    return items.map(item => ({ ...item, url: new URL(item.url, baseUrl).href }));
+    // React Native's URL class rejects a valid base such as https://plant2/.
+    return items.map(item => ({ ...item, url: this.http.getUri({ url: item.url }) }));
   }
 
   private async prepareRequest(

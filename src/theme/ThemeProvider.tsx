@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import type { Settings } from '@/domain/settings';
@@ -18,6 +18,11 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
+
+  // The date picker, the text selection handles and the iOS keyboard use the native colour scheme.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
 
   return (
     <PaletteContext value={palette}>

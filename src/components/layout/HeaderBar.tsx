@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsHeightConstrained } from '@/hooks/useIsHeightConstrained';
 import { SCREEN_MARGIN } from '@/theme/metrics';
 
 /** Aligns the glyph of an `IconButton`, not its touch target, with the screen margin. */
@@ -16,6 +17,10 @@ interface HeaderBarProps {
 /** The top row of every screen, below the status bar. */
 export function HeaderBar({ leading, trailing, children }: HeaderBarProps): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
+  const isHeightConstrained = useIsHeightConstrained();
+  if (isHeightConstrained) {
+    return <View style={{ height: top }} />;
+  }
   return (
     <View style={[styles.bar, { marginTop: top, marginLeft: left, marginRight: right }]}>
       {leading}
