@@ -40,6 +40,8 @@ export type AuditDetail =
       previous: ToolConfiguration;
       next: ToolConfiguration;
       previousConfigurationRevision: number;
+      /** Null if the tool kept its Wi-Fi settings and password. */
+      restoredWifi: WifiSettings | null;
     }
   | { kind: 'reset'; previous: ToolConfiguration }
   | {

@@ -1,9 +1,6 @@
 import { hashCanonicalJson } from './canonicalHash';
 import type { ToolConfiguration } from './configuration';
-import type { SlottedPset } from './pset';
-import { type PsetIssue, validatePset } from './psetValidation';
-import { getToolConfiguration, type ToolInfo, type ToolState } from './tool';
-import { compareVersions } from './version';
+import { getToolConfiguration, type ToolState } from './tool';
 
 export const MAX_BACKUP_NAME_LENGTH = 60;
 export const MAX_SNAPSHOTS_PER_TOOL = 20;
@@ -32,13 +29,6 @@ export interface NamedBackup extends Backup {
   name: string;
 }
 
-export interface SlotIssues extends SlottedPset {
-  issues: PsetIssue[];
-}
-
-export type BackupIncompatibility =
-  { reason: 'family' | 'firmware' } | { reason: 'ranges'; failingSlots: SlotIssues[] };
-
 export function getBackupContent(tool: ToolState, createdAt: number): BackupContent {
   const { model, family, firmwareVersion, serial } = tool.info;
   const payload = getToolConfiguration(tool);
@@ -57,30 +47,4 @@ export function createBackup<Name extends string | null>(
 /** The name that the source tool had, or its model if it had none. */
 export function getSourceToolName({ payload, model }: BackupContent): string {
   return payload.setup.toolName || model;
-}
-
-/** Why `backup` cannot be restored on the tool, or null if it can. Values are never clamped. */
-export function findBackupIncompatibility(
-  backup: BackupContent,
-  { family, firmwareVersion, ranges }: Pick<ToolInfo, 'family' | 'firmwareVersion' | 'ranges'>,
-): BackupIncompatibility | null {
-  if (backup.family !== family) {
-    return { reason: 'family' };
-  }
-  if (compareVersions(backup.firmwareVersion, firmwareVersion) > 0) {
-    return { reason: 'firmware' };
-  }
-  const failingSlots = backup.payload.psets
-    .map(({ slot, pset }) => ({ slot, pset, issues: validatePset(pset, ranges).errors }))
-    .filter(({ issues }) => issues.length > 0);
-  return failingSlots.length > 0 ? { reason: 'ranges', failingSlots } : null;
-}
-
-/** Both groups keep the order of `backups`. */
-export function groupByCompatibility(
-  backups: Backup[],
-  toolInfo: ToolInfo,
-): Record<'compatible' | 'incompatible', Backup[]> {
-  const compatible = backups.filter(backup => !findBackupIncompatibility(backup, toolInfo));
-  return { compatible, incompatible: backups.filter(backup => !compatible.includes(backup)) };
 }

@@ -34,7 +34,7 @@ export type SetupErrorCode =
 
 export type SetupErrors<Values> = Partial<Record<keyof Values, SetupErrorCode>>;
 
-/** An empty name is valid, as after a factory reset: the tool then goes by its model. */
+/** An empty name is valid, as after a factory reset: the model is then displayed instead. */
 export function validateSetup({ toolName }: GeneralSetup): SetupErrors<GeneralSetup> {
   const isTooLong = countCharacters(toolName.trim()) > SETUP_LIMITS.maxToolNameLength;
   return { toolName: isTooLong ? 'tool_name_too_long' : undefined };

@@ -1,7 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { type Backup, groupByCompatibility, type NamedBackup } from '@/domain/backup';
+import type { Backup, NamedBackup } from '@/domain/backup';
+import { groupByCompatibility } from '@/domain/clone/backupCompatibility';
+import type { ExternalChange } from '@/domain/clone/externalChange';
 import type { ToolInfo } from '@/domain/tool';
 
 import { useServices } from './useServices';
@@ -22,12 +24,12 @@ export function useBackup(id: string): UseQueryResult<Backup | null> {
 export function useSnapshots(toolSerial: string): UseQueryResult<Backup[]> {
   const { snapshotService } = useServices();
   return useQuery({
-    queryKey: ['backups', 'snapshots', toolSerial],
+    queryKey: ['snapshots', 'tool', toolSerial],
     queryFn: () => snapshotService.listSnapshots(toolSerial),
   });
 }
 
-/** For each other tool, the snapshot that a replacement starts from. Those that fit come first. */
+/** For each other tool, the snapshot that a replacement starts from. Compatible ones first. */
 export function useReplacementSnapshots(spareInfo: ToolInfo): UseQueryResult<Backup[]> {
   const { snapshotService } = useServices();
   const selectCandidates = useCallback(
@@ -39,8 +41,17 @@ export function useReplacementSnapshots(spareInfo: ToolInfo): UseQueryResult<Bac
     [spareInfo],
   );
   return useQuery({
-    queryKey: ['backups', 'replacements'],
+    queryKey: ['snapshots', 'replacements'],
     queryFn: () => snapshotService.listReplacementSnapshots(),
     select: selectCandidates,
+  });
+}
+
+/** The data is null unless the tool has a change that the user has not reviewed. */
+export function useExternalChange(toolSerial: string): UseQueryResult<ExternalChange | null> {
+  const { snapshotService } = useServices();
+  return useQuery({
+    queryKey: ['snapshots', 'externalChange', toolSerial],
+    queryFn: () => snapshotService.findExternalChange(toolSerial),
   });
 }

@@ -5,10 +5,10 @@ import { createFileName } from '@/domain/fileName';
 
 import type { ServiceContext } from './ServiceContext';
 
-/** Also an export's chunk, which is worded without yielding the JavaScript thread. */
+/** Also an export's chunk, which is formatted without yielding the JavaScript thread. */
 const PAGE_SIZE = 50;
 
-/** The wording of an export, in the current language. */
+/** The header and rows of an export, in the current language. */
 export interface AuditCsvFormat {
   header: string[];
   formatEntryRows(entry: AuditLogEntry): CsvCell[][];

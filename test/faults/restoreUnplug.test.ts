@@ -36,7 +36,7 @@ async function interruptAndReconnect(requestNumber: number, timing: 'before' | '
   return {
     configuration: target.getConfiguration(),
     outcomes: (await readAuditEntries(phone)).map(entry => entry.failureCode ?? entry.result),
-    externalChanges: services.snapshotService.externalChangeStore.getState(),
+    externalChange: await services.snapshotService.findExternalChange('24F01911'),
   };
 }
 
@@ -46,7 +46,7 @@ test.each(UNPLUG_POINTS.slice(0, FIRST_COMMITTED_INDEX))(
     expect(await interruptAndReconnect(requestNumber, timing)).toEqual({
       configuration: createTarget().getConfiguration(),
       outcomes: ['not_confirmed', 'not_applied'],
-      externalChanges: {},
+      externalChange: null,
     });
   },
 );
@@ -57,7 +57,7 @@ test.each(UNPLUG_POINTS.slice(FIRST_COMMITTED_INDEX))(
     expect(await interruptAndReconnect(requestNumber, timing)).toEqual({
       configuration: createProgrammedTool().getConfiguration(),
       outcomes: ['not_confirmed', 'ok'],
-      externalChanges: {},
+      externalChange: null,
     });
   },
 );

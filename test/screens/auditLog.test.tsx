@@ -1,28 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { AuditDetail } from '@/domain/audit';
-import { createI18n } from '@/i18n/createI18n';
-import type { FakePhone } from '@test/fakes/FakePhone';
-import { AUDIT_DETAILS, type EntryOptions, storeAuditEntries } from '@test/fixtures/audit';
+import {
+  AUDIT_DETAILS,
+  type EntryOptions,
+  PLANT_WIFI,
+  storeAuditEntries,
+} from '@test/fixtures/audit';
 import {
   advanceTime,
   pressButton,
   renderConnectedApp,
-  restartApp,
   runExternalEvent,
   selectRadio,
 } from '@test/support/app';
-
-async function openAuditLog(
-  entries: EntryOptions[],
-  faults?: Partial<FakePhone['database']['faults']>,
-) {
-  const { phone } = await renderConnectedApp();
-  await storeAuditEntries(phone.database, entries);
-  Object.assign(phone.database.faults, faults);
-  await pressButton('Audit');
-  return phone;
-}
+import { openAuditLog } from '@test/support/auditScreens';
 
 function createPsetWrite(slot: number, localTime: string): EntryOptions {
   return { detail: { ...AUDIT_DETAILS.write_pset, slot }, at: Date.parse(localTime) };
@@ -32,12 +24,7 @@ function getTexts(pattern: RegExp) {
   return screen.queryAllByText(pattern).map(text => text.props.children);
 }
 
-async function exportLines(phone: FakePhone) {
-  await pressButton('Export to CSV');
-  return phone.sharedFiles[0]!.text.trim().split('\r\n');
-}
-
-describe('wording', () => {
+describe('entry text', () => {
   test.each<[AuditDetail['kind'], string, string]>([
     ['write_pset', 'Pset 3 written', 'Torque target: from 12.0 to 13.5 N·m'],
     ['clear_slot', 'Pset 3 cleared', 'Torque target: from 12.0 N·m to None'],
@@ -47,8 +34,8 @@ describe('wording', () => {
     ['unlock', 'Unlocked after a NOK', 'Lock-out: from Locked to Unlocked'],
     ['record_service', 'Service recorded', 'Cycles since service: from 6,940 to 0'],
     ['write_wifi', 'Wi-Fi settings written', 'from Plant-Assembly to Plant-Trim'],
-    ['restore', 'Backup restored', 'Pset 2: from Empty to Striker M8'],
-    ['reset', 'Factory reset done', 'Pset 3: from Hinge M8'],
+    ['restore', 'Backup restored', 'Pset 2: from Empty to Striker M8 · 15.0 N·m'],
+    ['reset', 'Factory reset done', 'Pset 3: from Hinge M8 · 12.0 N·m to Empty'],
     ['calibrate', 'Calibrated to 1.016', 'Calibration factor: from 1.000 to 1.016'],
     ['upgrade', 'Firmware upgraded to 2.5.0', 'Firmware: from 2.4.1 to 2.5.0'],
   ])('a %s entry reads "%s", with old and new values', async (kind, title, change) => {
@@ -88,6 +75,12 @@ describe('wording', () => {
       'Torque target',
       'Torque max',
     ]);
+  });
+
+  test('a restore with unchanged Wi-Fi settings shows that the password was written', async () => {
+    await openAuditLog([{ detail: { ...AUDIT_DETAILS.restore, restoredWifi: PLANT_WIFI } }]);
+
+    expect(screen.getByText('Wi-Fi password')).toBeVisible();
   });
 
   test('a downgrade is not called an upgrade', async () => {
@@ -254,45 +247,5 @@ describe('list', () => {
     await selectRadio('Wi-Fi');
 
     expect(getTexts(/written$/)).toEqual(['Wi-Fi settings written']);
-  });
-});
-
-describe('export', () => {
-  test('has one row for each changed field of the filtered entries', async () => {
-    const phone = await openAuditLog([{ detail: AUDIT_DETAILS.reset }, { technicianName: 'Ana' }]);
-    await pressButton('All actions');
-    await selectRadio('Psets');
-
-    expect(await exportLines(phone)).toEqual([
-      'Entry,Time,Serial number,Action,Description,Result,Reason,Linked entry,Technician,Section,Field,Old value,New or attempted value,Unit',
-      '2,2027-01-09T14:32:00+01:00,24F01873,Psets,Pset 3 written,OK,,,Ana,,Torque target,12.0,13.5,N·m',
-      '2,2027-01-09T14:32:00+01:00,24F01873,Psets,Pset 3 written,OK,,,Ana,,Torque max,13.0,15.0,N·m',
-    ]);
-  });
-
-  test('holds each entry once, across several chunks', async () => {
-    const entries = Array.from({ length: 450 }, () => ({ detail: AUDIT_DETAILS.unlock }));
-    const [, ...lines] = await exportLines(await openAuditLog(entries));
-
-    expect(lines.map(line => parseInt(line))).toEqual(entries.map((_, index) => 450 - index));
-  });
-
-  test('has semicolons and decimal commas in German', async () => {
-    const phone = await openAuditLog([{}]);
-    const { t } = createI18n({ language: 'de', languageTag: 'de-DE' });
-    phone.languageTags = ['de-DE'];
-    await restartApp(phone);
-    await pressButton(t('connect:connect'));
-    await pressButton(t('home:tiles.audit'));
-
-    await pressButton(t('exportCsv'));
-
-    expect(phone.sharedFiles[0]?.text).toContain(';12,0;13,5;N·m');
-  });
-
-  test('escapes a technician name that is a formula', async () => {
-    const phone = await openAuditLog([{ technicianName: '=1+1' }]);
-
-    expect((await exportLines(phone))[1]).toContain(`,"'=1+1",`);
   });
 });

@@ -17,7 +17,7 @@ interface BackupRowProps {
   onPress(): void;
 }
 
-/** A backup or snapshot with its menu, tagged if it does not fit the connected tool. */
+/** A backup or snapshot with its menu, tagged if it is incompatible with the connected tool. */
 export function BackupRow({ backup, children, ...rowProps }: BackupRowProps): ReactElement {
   const getBackupText = useBackupText();
   const { openMenu, isBusy } = useBackupMenu(backup);

@@ -10,7 +10,7 @@ interface BackupText {
   subtitle: string;
 }
 
-/** Returns the function that words a backup for a list. A snapshot goes by its time. */
+/** Returns the function that describes a backup in a list. A snapshot's title is its time. */
 export function useBackupText(): (backup: Backup) => BackupText {
   const { t } = useTranslation('clone');
   const { formatDay, formatMonthAndDay, formatTime } = useFormatters();

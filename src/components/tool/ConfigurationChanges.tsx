@@ -13,5 +13,5 @@ interface ConfigurationChangesProps {
 /** The differences in General Setup, Wi-Fi, the active Pset and each slot. Place it on a surface. */
 export function ConfigurationChanges({ previous, next }: ConfigurationChangesProps): ReactElement {
   const { describeConfigurationChanges } = useConfigurationDescriptions();
-  return <ChangeGroups groups={describeConfigurationChanges(previous, next)} />;
+  return <ChangeGroups groups={describeConfigurationChanges(previous, next, 'summary')} />;
 }

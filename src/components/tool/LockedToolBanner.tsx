@@ -19,7 +19,7 @@ export function LockedToolBanner(): ReactElement | null {
   const { setupService } = useServices();
   const { showToast } = useOverlay();
   const tool = useToolIfConnected();
-  const unlock = useAction(async (lockedTool: ToolState) => {
+  const unlockAction = useAction(async (lockedTool: ToolState) => {
     await setupService.unlockTool(lockedTool);
     showToast(t('lock.unlocked'));
   });
@@ -34,8 +34,8 @@ export function LockedToolBanner(): ReactElement | null {
       <Button
         icon="lock-open-variant-outline"
         label={t('lock.unlock')}
-        isBusy={unlock.isPending}
-        onPress={() => unlock.run(tool)}
+        isBusy={unlockAction.isPending}
+        onPress={() => unlockAction.run(tool)}
         style={styles.button}
       />
     </View>

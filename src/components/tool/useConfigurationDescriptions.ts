@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import type { Change } from '@/components/common/ChangeList';
 import type { GeneralSetup, ToolConfiguration, WifiSettings } from '@/domain/configuration';
@@ -11,24 +10,36 @@ import {
   type SlotChange,
 } from '@/domain/configurationDiff';
 import { LANGUAGE_NAMES } from '@/domain/language';
+import type { Pset } from '@/domain/pset';
+import { getFinalTarget } from '@/domain/psetParameters';
 import { TORQUE_UNIT_SYMBOLS } from '@/domain/units';
 import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
+import { useMemoizedTranslation } from '@/hooks/useMemoizedTranslation';
+import { usePsetFormatters } from '@/hooks/usePsetFormatters';
 
 import type { ChangeGroup } from './ChangeGroups';
 
 type Translate = TFunction<['setup', 'common', 'psets']>;
 
+/** A summary has one line for an added or cleared Pset; a full description has all its values. */
+export type Verbosity = 'summary' | 'full';
+
 interface ConfigurationDescriptions {
   describeSetupChanges(previous: GeneralSetup | null, next: GeneralSetup): Change[];
   describeWifiChanges(previous: WifiSettings | null, next: WifiSettings | null): Change[];
   /** Omits the groups in which nothing differs. */
-  describeConfigurationChanges(previous: ToolConfiguration, next: ToolConfiguration): ChangeGroup[];
+  describeConfigurationChanges(
+    previous: ToolConfiguration,
+    next: ToolConfiguration,
+    verbosity: Verbosity,
+  ): ChangeGroup[];
 }
 
-/** Returns the functions that word a configuration's differences in the current language. */
+/** Returns the functions that describe a configuration's differences in the current language. */
 export function useConfigurationDescriptions(): ConfigurationDescriptions {
-  const { t } = useTranslation(['setup', 'common', 'psets']);
+  const { t } = useMemoizedTranslation(['setup', 'common', 'psets']);
   const describePsetChanges = useDescribePsetChanges();
+  const { formatValueWithUnit } = usePsetFormatters();
 
   function describeSetupChanges(previous: GeneralSetup | null, next: GeneralSetup): Change[] {
     return diffSetup(previous, next).map(field => ({
@@ -46,29 +57,45 @@ export function useConfigurationDescriptions(): ConfigurationDescriptions {
     }));
   }
 
-  function describeEditedSlot({ slot, previous, next }: SlotChange): ChangeGroup {
+  function describeSlot({ slot, previous, next }: SlotChange): ChangeGroup {
     return {
-      title: t('changes.namedSlot', { slot, name: next?.name }),
+      title: t('changes.namedSlot', { slot, name: (next ?? previous)?.name }),
       changes: describePsetChanges(previous, next),
     };
+  }
+
+  function summarizeSlot({ slot, previous, next }: SlotChange): Change {
+    return {
+      label: t('psets:slotTitle', { slot }),
+      previous: previous ? formatPsetSummary(previous) : t('changes.emptySlot'),
+      next: next ? formatPsetSummary(next) : t('changes.emptySlot'),
+    };
+  }
+
+  function formatPsetSummary(pset: Pset): string {
+    const finalTarget = getFinalTarget(pset);
+    return finalTarget
+      ? `${pset.name} · ${formatValueWithUnit(finalTarget.parameter, finalTarget.target)}`
+      : pset.name;
   }
 
   return {
     describeSetupChanges,
     describeWifiChanges,
-    describeConfigurationChanges(previous, next) {
+    describeConfigurationChanges(previous, next, verbosity) {
       const { isActiveSlotChanged, slotChanges } = diffConfigurations(previous, next);
-      const editedSlots = slotChanges.filter(change => change.previous && change.next);
-      const addedOrClearedSlots = slotChanges.filter(change => !editedSlots.includes(change));
+      const detailedSlots = slotChanges.filter(
+        change => verbosity === 'full' || (change.previous && change.next),
+      );
       const slotLines = [
         ...(isActiveSlotChanged ? [describeActiveSlot(t, previous, next)] : []),
-        ...addedOrClearedSlots.map(change => describeAddedOrClearedSlot(t, change)),
+        ...slotChanges.filter(change => !detailedSlots.includes(change)).map(summarizeSlot),
       ];
       return [
         { title: t('general.title'), changes: describeSetupChanges(previous.setup, next.setup) },
         { title: t('wifi.title'), changes: describeWifiChanges(previous.wifi, next.wifi) },
         { title: t('changes.psets'), changes: slotLines },
-        ...editedSlots.map(describeEditedSlot),
+        ...detailedSlots.map(describeSlot),
       ].filter(group => group.changes.length > 0);
     },
   };
@@ -124,12 +151,4 @@ function formatActiveSlot(t: Translate, { activeSlot, psets }: ToolConfiguration
   return activeSlot === null
     ? null
     : t('changes.namedSlot', { slot: activeSlot, name: findSlotPset(psets, activeSlot)?.name });
-}
-
-function describeAddedOrClearedSlot(t: Translate, { slot, previous, next }: SlotChange): Change {
-  return {
-    label: t('psets:slotTitle', { slot }),
-    previous: previous?.name ?? t('changes.emptySlot'),
-    next: next?.name ?? t('changes.emptySlot'),
-  };
 }

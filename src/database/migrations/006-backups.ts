@@ -13,4 +13,11 @@ export const CREATE_BACKUPS = [
   ) STRICT`,
   'CREATE INDEX snapshots_by_tool ON backups (sourceSerial) WHERE name IS NULL',
   'CREATE INDEX named_backups_by_time ON backups (createdAt) WHERE name IS NOT NULL',
+  `CREATE TABLE external_changes (
+    toolSerial TEXT PRIMARY KEY,
+    snapshotId TEXT NOT NULL,
+    snapshotCreatedAt INTEGER NOT NULL,
+    previous TEXT NOT NULL,
+    next TEXT NOT NULL
+  ) STRICT`,
 ];

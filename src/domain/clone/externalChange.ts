@@ -1,5 +1,3 @@
-import isEqual from 'fast-deep-equal';
-
 import type { AuditDetail } from '@/domain/audit';
 import type { Backup } from '@/domain/backup';
 import { FACTORY_CONFIGURATION, type ToolConfiguration } from '@/domain/configuration';
@@ -7,25 +5,40 @@ import type { Pset, SlottedPset } from '@/domain/pset';
 import { getToolConfiguration, type ToolState } from '@/domain/tool';
 import { verifyWrite } from '@/domain/verifyWrite';
 
-/** What changed on a tool between two connections, apart from this phone's own writes. */
-export interface ExternalChange {
-  /** The last snapshot of the earlier connection. */
-  snapshot: Backup;
+/** The configuration that this phone expects a tool to have. */
+interface Baseline {
+  snapshotId: string;
+  snapshotCreatedAt: number;
+  /** The snapshot's payload, with this phone's later writes applied. */
   previous: ToolConfiguration;
+}
+
+/** What changed on a tool between connections, apart from this phone's own writes. */
+export interface ExternalChange extends Baseline {
+  toolSerial: string;
   next: ToolConfiguration;
 }
 
-/** `unconfirmedWrites` were sent after `snapshot` was taken, and may have reached the tool. */
-export function findExternalChange(
-  snapshot: Backup,
+export function createBaseline({ id, createdAt, payload }: Backup): Baseline {
+  return { snapshotId: id, snapshotCreatedAt: createdAt, previous: payload };
+}
+
+/** `unconfirmedWrites` are missing from `baseline`, and may have reached the tool. */
+export function compareWithBaseline(
+  baseline: Baseline,
   unconfirmedWrites: AuditDetail[],
   tool: ToolState,
-): ExternalChange | null {
+): ExternalChange {
   const previous = unconfirmedWrites
     .filter(detail => verifyWrite(detail, tool))
-    .reduce(applyWrite, snapshot.payload);
-  const next = getToolConfiguration(tool);
-  return isEqual(previous, next) ? null : { snapshot, previous, next };
+    .reduce(applyWrite, baseline.previous);
+  return { ...baseline, toolSerial: tool.info.serial, previous, next: getToolConfiguration(tool) };
+}
+
+/** Applies a verified write to both sides, so that the values it replaced no longer differ. */
+export function excludeOwnWrite(change: ExternalChange, detail: AuditDetail): ExternalChange {
+  const { previous, next } = change;
+  return { ...change, previous: applyWrite(previous, detail), next: applyWrite(next, detail) };
 }
 
 function applyWrite(configuration: ToolConfiguration, detail: AuditDetail): ToolConfiguration {
@@ -42,7 +55,7 @@ function applyWrite(configuration: ToolConfiguration, detail: AuditDetail): Tool
     case 'write_wifi':
       return { ...configuration, wifi: detail.next };
     case 'restore':
-      return detail.next;
+      return { ...detail.next, wifi: detail.restoredWifi ?? configuration.wifi };
     case 'reset':
       return FACTORY_CONFIGURATION;
     case 'set_clock':

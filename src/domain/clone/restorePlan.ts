@@ -1,9 +1,11 @@
 import type { AuditDetail } from '@/domain/audit';
-import type { Backup, SlotIssues } from '@/domain/backup';
+import type { Backup } from '@/domain/backup';
 import type { ToolConfiguration, WifiSettings } from '@/domain/configuration';
 import { validatePset } from '@/domain/psetValidation';
 import { getToolConfiguration, type ToolInfo, type ToolState } from '@/domain/tool';
 import { hasWifi } from '@/domain/toolModel';
+
+import type { SlotIssues } from './backupCompatibility';
 
 const DHCP_SETTINGS = { ipMode: 'dhcp', ipAddress: null, subnetMask: null, gateway: null } as const;
 
@@ -55,7 +57,7 @@ export function createRestorePlan(
 }
 
 export function createRestoreDetail(plan: RestorePlan): AuditDetail {
-  const { backup, previous, next, previousConfigurationRevision } = plan;
+  const { backup, previous, next, previousConfigurationRevision, restoredWifi } = plan;
   return {
     kind: 'restore',
     backupName: backup.name,
@@ -64,6 +66,7 @@ export function createRestoreDetail(plan: RestorePlan): AuditDetail {
     previous,
     next,
     previousConfigurationRevision,
+    restoredWifi,
   };
 }
 

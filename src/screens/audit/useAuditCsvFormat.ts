@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { AuditLogEntry } from '@/domain/auditLog';
-import type { CsvCell } from '@/domain/csv';
+import { type CsvCell, formatCsvTime } from '@/domain/csv';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMemoizedTranslation } from '@/hooks/useMemoizedTranslation';
 import type { AuditCsvFormat } from '@/services/AuditLogService';
 
 import {
@@ -13,7 +12,7 @@ import {
 } from './auditEntryText';
 import { useDescribeAuditChanges } from './useDescribeAuditChanges';
 
-const COLUMNS = [
+const ENTRY_COLUMNS = [
   'entryNumber',
   'time',
   'toolSerial',
@@ -23,42 +22,43 @@ const COLUMNS = [
   'reason',
   'linkedEntry',
   'technician',
-  'section',
-  'label',
-  'previous',
-  'next',
-  'unit',
 ] as const;
-
-type CsvRecord = Partial<Record<(typeof COLUMNS)[number], CsvCell>>;
+const CHANGE_COLUMNS = ['section', 'label', 'previous', 'next', 'unit'] as const;
 
 /** One row for each changed field, so that a spreadsheet can filter by field and compare values. */
 export function useAuditCsvFormat(): AuditCsvFormat {
-  const { t } = useTranslation(['audit', 'failures']);
+  const { t } = useMemoizedTranslation(['audit', 'failures']);
   const formatters = useFormatters();
-  const describeChanges = useDescribeAuditChanges();
+  const describeChanges = useDescribeAuditChanges('full');
 
-  function createRecords(entry: AuditLogEntry): CsvRecord[] {
-    const entryRecord: CsvRecord = {
-      entryNumber: entry.entryNumber,
-      time: new Date(entry.at),
-      toolSerial: entry.toolSerial,
-      action: t(`actions.${entry.action}`),
-      title: formatEntryTitle(t, formatters, entry),
-      result: t(`statuses.${getEntryStatus(entry)}`),
-      reason: formatFailureReason(t, entry) ?? formatTransferFailure(t, formatters, entry),
-      linkedEntry: entry.counterpart?.entryNumber,
-      technician: entry.technicianName,
-    };
-    const changeRecords = describeChanges(entry.detail).flatMap(({ title, changes }) =>
-      changes.map(change => ({ ...entryRecord, section: title, ...change })),
+  /** In the order of `ENTRY_COLUMNS`. */
+  function formatEntryCells(entry: AuditLogEntry): CsvCell[] {
+    return [
+      entry.entryNumber,
+      formatCsvTime(entry.at),
+      entry.toolSerial,
+      t(`actions.${entry.action}`),
+      formatEntryTitle(t, formatters, entry),
+      t(`statuses.${getEntryStatus(entry)}`),
+      formatFailureReason(t, entry) ?? formatTransferFailure(t, formatters, entry),
+      entry.counterpart?.entryNumber ?? null,
+      entry.technicianName,
+    ];
+  }
+
+  /** In the order of `CHANGE_COLUMNS`. An entry without differences has one empty row. */
+  function formatChangeRows({ detail }: AuditLogEntry): CsvCell[][] {
+    const rows = describeChanges(detail).flatMap(({ title = null, changes }) =>
+      changes.map(({ label, previous, next, unit = null }) => [title, label, previous, next, unit]),
     );
-    return changeRecords.length > 0 ? changeRecords : [entryRecord];
+    return rows.length > 0 ? rows : [CHANGE_COLUMNS.map(() => null)];
   }
 
   return {
-    header: COLUMNS.map(column => t(`columns.${column}`)),
-    formatEntryRows: entry =>
-      createRecords(entry).map(record => COLUMNS.map(column => record[column] ?? null)),
+    header: [...ENTRY_COLUMNS, ...CHANGE_COLUMNS].map(column => t(`columns.${column}`)),
+    formatEntryRows(entry) {
+      const entryCells = formatEntryCells(entry);
+      return formatChangeRows(entry).map(changeCells => [...entryCells, ...changeCells]);
+    },
   };
 }

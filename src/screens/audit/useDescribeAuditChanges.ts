@@ -1,14 +1,17 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import type { Change } from '@/components/common/ChangeList';
 import type { ChangeGroup } from '@/components/tool/ChangeGroups';
-import { useConfigurationDescriptions } from '@/components/tool/useConfigurationDescriptions';
+import {
+  useConfigurationDescriptions,
+  type Verbosity,
+} from '@/components/tool/useConfigurationDescriptions';
 import { useDescribeClockOffset } from '@/components/tool/useDescribeClockOffset';
 import type { AuditDetail } from '@/domain/audit';
-import { FACTORY_CONFIGURATION } from '@/domain/configuration';
+import { FACTORY_CONFIGURATION, type WifiSettings } from '@/domain/configuration';
 import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useMemoizedTranslation } from '@/hooks/useMemoizedTranslation';
 import type { Formatters } from '@/i18n/formatters';
 
 import { formatFactor } from './auditEntryText';
@@ -17,8 +20,10 @@ type Translate = TFunction<['audit', 'setup', 'psets']>;
 type DetailOf<Kind> = Extract<AuditDetail, { kind: Kind }>;
 
 /** Returns the function that lists an entry's old and new values in the current language. */
-export function useDescribeAuditChanges(): (detail: AuditDetail) => ChangeGroup[] {
-  const { t } = useTranslation(['audit', 'setup', 'psets']);
+export function useDescribeAuditChanges(
+  verbosity: Verbosity,
+): (detail: AuditDetail) => ChangeGroup[] {
+  const { t } = useMemoizedTranslation(['audit', 'setup', 'psets']);
   const formatters = useFormatters();
   const describePsetChanges = useDescribePsetChanges();
   const describeClockOffset = useDescribeClockOffset();
@@ -50,7 +55,7 @@ export function useDescribeAuditChanges(): (detail: AuditDetail) => ChangeGroup[
       case 'write_wifi':
         return [
           ...describeWifiChanges(detail.previous, detail.next),
-          ...describePassword(t, detail),
+          ...describePassword(t, detail.next),
         ];
       case 'calibrate':
         return describeCalibration(t, formatters, detail);
@@ -61,11 +66,11 @@ export function useDescribeAuditChanges(): (detail: AuditDetail) => ChangeGroup[
 
   return detail => {
     if (detail.kind === 'reset') {
-      return describeConfigurationChanges(detail.previous, FACTORY_CONFIGURATION);
+      return describeConfigurationChanges(detail.previous, FACTORY_CONFIGURATION, verbosity);
     }
     if (detail.kind === 'restore') {
       const source = { changes: describeRestoreSource(t, formatters, detail) };
-      return [source, ...describeConfigurationChanges(detail.previous, detail.next)];
+      return [source, ...describeConfigurationChanges(detail.previous, detail.next, verbosity)];
     }
     const changes = describeFields(detail);
     return changes.length > 0 ? [{ changes }] : [];
@@ -88,21 +93,22 @@ function describeActivation(
   };
 }
 
-function describePassword(t: Translate, { next }: DetailOf<'write_wifi'>): Change[] {
-  return next.wifiSecurity === 'open'
+function describePassword(t: Translate, writtenWifi: WifiSettings | null): Change[] {
+  return writtenWifi === null || writtenWifi.wifiSecurity === 'open'
     ? []
-    : [describeValue(t('setup:fields.password'), t('values.notRecorded'))];
+    : [describeValue(t('fields.wifiPassword'), t('values.notRecorded'))];
 }
 
 function describeRestoreSource(
   t: Translate,
   { formatDateTime }: Formatters,
-  { backupName, sourceSerial, sourceCreatedAt }: DetailOf<'restore'>,
+  { backupName, sourceSerial, sourceCreatedAt, restoredWifi }: DetailOf<'restore'>,
 ): Change[] {
   return [
     describeValue(t('fields.source'), backupName ?? t('values.snapshot')),
     describeValue(t('fields.sourceSerial'), sourceSerial),
     describeValue(t('fields.sourceCreatedAt'), formatDateTime(sourceCreatedAt)),
+    ...describePassword(t, restoredWifi),
   ];
 }
 

@@ -94,14 +94,14 @@ function MenuButton({ backup }: { backup: Backup }): ReactElement {
 
 function RestoreBar({ backup }: { backup: Backup }): ReactElement {
   const { t } = useTranslation('clone');
-  const restore = useAction(useBackupCommands(backup).startRestore);
+  const restoreAction = useAction(useBackupCommands(backup).startRestore);
   return (
     <ActionBar>
       <Button
         icon="backup-restore"
         label={t('restore.title')}
-        isBusy={restore.isPending}
-        onPress={() => restore.run()}
+        isBusy={restoreAction.isPending}
+        onPress={restoreAction.run}
       />
     </ActionBar>
   );

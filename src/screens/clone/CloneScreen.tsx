@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BackupRow } from '@/components/backup/BackupRow';
-import { CloneHeader } from '@/components/backup/CloneHeader';
 import { EmptyState } from '@/components/common/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
 import { ListCard, ListCardItem } from '@/components/common/ListCard';
@@ -13,7 +12,9 @@ import { QueryContent } from '@/components/common/QueryContent';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenList } from '@/components/layout/ScreenList';
-import { type Backup, groupByCompatibility } from '@/domain/backup';
+import { ConnectedToolHeader } from '@/components/tool/ConnectedToolHeader';
+import type { Backup } from '@/domain/backup';
+import { groupByCompatibility } from '@/domain/clone/backupCompatibility';
 import type { ToolInfo } from '@/domain/tool';
 import { useBackups } from '@/hooks/useBackups';
 import type { ToolNavigation } from '@/navigation/routes';
@@ -37,7 +38,10 @@ export function CloneScreen(): ReactElement {
   const items = useMemo(() => createItems(query.data ?? [], info), [query.data, info]);
 
   return (
-    <Screen header={<CloneHeader title={t('title')} />} footer={<BackupBar />}>
+    <Screen
+      header={<ConnectedToolHeader title={t('title')} helpTopic="clone" />}
+      footer={<BackupBar />}
+    >
       <ScreenList
         header={
           <ListCard>

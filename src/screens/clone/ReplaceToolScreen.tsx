@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CloneHeader } from '@/components/backup/CloneHeader';
 import { IncompatibilityTag } from '@/components/backup/IncompatibilityTag';
 import { useBackupText } from '@/components/backup/useBackupText';
 import { AppText } from '@/components/common/AppText';
@@ -12,6 +11,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/layout/Screen';
+import { ConnectedToolHeader } from '@/components/tool/ConnectedToolHeader';
 import { ToolSearchList } from '@/components/tool/ToolSearchList';
 import { type Backup, getSourceToolName } from '@/domain/backup';
 import { useReplacementSnapshots } from '@/hooks/useBackups';
@@ -24,7 +24,7 @@ export function ReplaceToolScreen(): ReactElement {
   const query = useReplacementSnapshots(useConnectedTool().info);
 
   return (
-    <Screen header={<CloneHeader title={t('replace.title')} />}>
+    <Screen header={<ConnectedToolHeader title={t('replace.title')} helpTopic="clone" />}>
       <ToolSearchList
         query={query}
         getSearchText={getSearchText}

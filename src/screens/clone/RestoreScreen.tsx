@@ -13,7 +13,6 @@ import { DoneStep } from './components/DoneStep';
 import { MissingBackup } from './components/MissingBackup';
 import { RestoreStep } from './components/RestoreStep';
 import { type RestoreRequest, ReviewStep } from './components/ReviewStep';
-import { RunningStep } from './components/RunningStep';
 
 interface CompletedRestore {
   plan: RestorePlan;
@@ -29,7 +28,7 @@ export function RestoreScreen({ route, navigation }: ToolScreenProps<'Restore'>)
   const query = useBackup(params.backupId);
   const [completed, setCompleted] = useState<CompletedRestore | null>(null);
 
-  const restore = useAction(async ({ plan, wifiPassword }: RestoreRequest) => {
+  const restoreAction = useAction(async ({ plan, wifiPassword }: RestoreRequest) => {
     await restoreService.runRestore(plan, wifiPassword);
     setCompleted({ plan, params });
     if (!navigation.isFocused()) {
@@ -46,14 +45,11 @@ export function RestoreScreen({ route, navigation }: ToolScreenProps<'Restore'>)
         key={query.data.id}
         backup={query.data}
         isReplacement={params.isReplacement ?? false}
-        restore={restore}
+        restoreAction={restoreAction}
       />
     );
   }
-  // The restore's own snapshot can displace the oldest one, which may be its source.
-  return restore.isPending ? (
-    <RunningStep />
-  ) : (
+  return (
     <RestoreStep step="review">
       <QueryContent query={query}>{() => <MissingBackup />}</QueryContent>
     </RestoreStep>

@@ -8,7 +8,7 @@ const MAX_NAMED_SLOT_COUNT = 3;
 
 type DescribeSnapshotChange = (snapshot: Backup, predecessor: Backup | undefined) => string;
 
-/** Returns the function that tells snapshots apart: "Changed: Pset 3, General Setup". */
+/** Returns the function that summarises a snapshot: "Changed: Pset 3, General Setup". */
 export function useDescribeSnapshotChange(): DescribeSnapshotChange {
   const { t } = useTranslation(['clone', 'psets', 'setup', 'home']);
 

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CloneHeader } from '@/components/backup/CloneHeader';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
@@ -12,6 +11,7 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { useOverlay } from '@/components/overlay/useOverlay';
+import { ConnectedToolHeader } from '@/components/tool/ConnectedToolHeader';
 import { isResetWord, RESET_WORD } from '@/domain/clone/resetWord';
 import { getToolName } from '@/domain/tool';
 import { useAction } from '@/hooks/useAction';
@@ -32,7 +32,7 @@ export function FactoryResetScreen({ navigation }: ToolScreenProps<'FactoryReset
   const isConfirmed = isResetWord(typedWord);
   const backupName = t('reset.backupName', { toolName: getToolName(tool) });
 
-  const reset = useAction(async () => {
+  const resetAction = useAction(async () => {
     await factoryResetService.resetTool(tool, isBackupRequested ? backupName : null);
     showToast(t(isBackupRequested ? 'reset.doneWithBackup' : 'reset.done'));
     if (navigation.isFocused()) {
@@ -42,15 +42,15 @@ export function FactoryResetScreen({ navigation }: ToolScreenProps<'FactoryReset
 
   return (
     <Screen
-      header={<CloneHeader title={t('reset.title')} />}
+      header={<ConnectedToolHeader title={t('reset.title')} helpTopic="clone" />}
       footer={
         <ActionBar>
           <Button
             variant="destructive"
             icon="restore-alert"
             label={t('reset.confirm')}
-            isBusy={reset.isPending}
-            onPress={() => (isConfirmed ? reset.run() : setSubmitCount(submitCount + 1))}
+            isBusy={resetAction.isPending}
+            onPress={() => (isConfirmed ? resetAction.run() : setSubmitCount(submitCount + 1))}
           />
         </ActionBar>
       }

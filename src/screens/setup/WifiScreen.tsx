@@ -5,11 +5,11 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { ConnectedToolHeader } from '@/components/tool/ConnectedToolHeader';
 import { hasWifi } from '@/domain/toolModel';
 import type { ToolScreenProps } from '@/navigation/routes';
 import { useConnectedTool } from '@/stores/useConnectionStore';
 
-import { SetupHeader } from './components/SetupHeader';
 import { WifiForm } from './components/WifiForm';
 
 export function WifiScreen({ navigation }: ToolScreenProps<'Wifi'>): ReactElement {
@@ -20,7 +20,7 @@ export function WifiScreen({ navigation }: ToolScreenProps<'Wifi'>): ReactElemen
     return <WifiForm tool={tool} />;
   }
   return (
-    <Screen header={<SetupHeader title={t('wifi.title')} />}>
+    <Screen header={<ConnectedToolHeader title={t('wifi.title')} helpTopic="setup" />}>
       <ScreenScrollView>
         <EmptyState
           icon="wifi-off"

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
 import { AppError } from '@/domain/appError';
-import { findBackupIncompatibility } from '@/domain/backup';
+import { findBackupIncompatibility } from '@/domain/clone/backupCompatibility';
 import { createRestoreDetail, type RestorePlan } from '@/domain/clone/restorePlan';
 import type { ToolClient } from '@/protocol/ToolClient';
 import type { ServiceContext } from '@/services/ServiceContext';
@@ -20,7 +20,7 @@ export class RestoreService {
 
   constructor(private readonly context: ServiceContext) {}
 
-  /** Audits the attempt as refused if the backup does not fit the tool. Resolves to true if so. */
+  /** Audits the attempt as refused if the backup is incompatible. Resolves to true if so. */
   async refuseIfIncompatible(plan: RestorePlan): Promise<boolean> {
     if (findBackupIncompatibility(plan.backup, plan.toolInfo) === null) {
       return false;

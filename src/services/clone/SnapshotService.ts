@@ -1,26 +1,30 @@
-import { createStore } from 'zustand/vanilla';
-
 import { listUnconfirmedEntries } from '@/database/auditRepository';
 import { listReplacementSnapshots, listSnapshots } from '@/database/backupRepository';
 import type { SqlExecutor } from '@/database/Database';
+import {
+  deleteExternalChange,
+  findExternalChange,
+  saveExternalChange,
+} from '@/database/externalChangeRepository';
 import { listPendingWrites } from '@/database/pendingWriteRepository';
+import type { AuditDetail, AuditEntry } from '@/domain/audit';
 import type { Backup } from '@/domain/backup';
-import { type ExternalChange, findExternalChange } from '@/domain/clone/externalChange';
+import {
+  compareWithBaseline,
+  createBaseline,
+  excludeOwnWrite,
+  type ExternalChange,
+} from '@/domain/clone/externalChange';
 import type { ToolState } from '@/domain/tool';
 import type { ServiceContext } from '@/services/ServiceContext';
 import { runInBackground } from '@/services/serviceEvents';
 
 import { takeSnapshot } from './takeSnapshot';
 
-/** Takes a snapshot of every reading of a tool, and notices changes made between connections. */
+/** Takes a snapshot of every reading of a tool, and detects changes made between connections. */
 export class SnapshotService {
-  /** By tool serial. A change stays until it is dismissed, so a loose cable cannot hide it. */
-  readonly externalChangeStore = createStore<Record<string, ExternalChange | undefined>>(
-    () => ({}),
-  );
-
   constructor(private readonly context: ServiceContext) {
-    const { connectionService, events } = context;
+    const { connectionService, events, toolWriteService } = context;
     connectionService.events.on('sessionStarted', (_client, tool) => {
       if (tool) {
         // The database runs work in call order. The comparison thus precedes both the new snapshot
@@ -31,6 +35,9 @@ export class SnapshotService {
     });
     connectionService.events.on('toolRefreshed', tool =>
       runInBackground(events, takeSnapshot(context, tool)),
+    );
+    toolWriteService.addEntryHandler((transaction, entry) =>
+      this.updateExternalChange(transaction, entry),
     );
   }
 
@@ -43,33 +50,47 @@ export class SnapshotService {
     return listReplacementSnapshots(this.context.database);
   }
 
-  dismissExternalChange(toolSerial: string): void {
-    this.externalChangeStore.setState({ [toolSerial]: undefined });
+  /** A change is stored until it is dismissed, or until this phone has overwritten all of it. */
+  findExternalChange(toolSerial: string): Promise<ExternalChange | null> {
+    return findExternalChange(this.context.database, toolSerial);
+  }
+
+  async dismissExternalChange(toolSerial: string): Promise<void> {
+    await deleteExternalChange(this.context.database, toolSerial);
+    this.context.events.emit('recordsChanged', 'snapshots');
   }
 
   private async detectExternalChange(tool: ToolState): Promise<void> {
-    const change = await this.context.database.runTransaction(transaction =>
-      readExternalChange(transaction, tool),
-    );
-    if (change) {
-      this.externalChangeStore.setState({ [tool.info.serial]: change });
+    const { serial } = tool.info;
+    await this.context.database.runTransaction(async transaction => {
+      const [snapshot] = await listSnapshots(transaction, serial, 1);
+      if (snapshot) {
+        const unreviewedChange = await findExternalChange(transaction, serial);
+        const baseline = unreviewedChange ?? createBaseline(snapshot);
+        const writes = await listUnconfirmedWrites(transaction, serial);
+        await saveExternalChange(transaction, compareWithBaseline(baseline, writes, tool));
+      }
+    });
+    this.context.events.emit('recordsChanged', 'snapshots');
+  }
+
+  private async updateExternalChange(transaction: SqlExecutor, entry: AuditEntry): Promise<void> {
+    const change = await findExternalChange(transaction, entry.toolSerial);
+    if (change && entry.result === 'ok') {
+      await saveExternalChange(transaction, excludeOwnWrite(change, entry.detail));
+      // A query that this event starts waits for the transaction to end.
+      this.context.events.emit('recordsChanged', 'snapshots');
     }
   }
 }
 
-async function readExternalChange(
+async function listUnconfirmedWrites(
   transaction: SqlExecutor,
-  tool: ToolState,
-): Promise<ExternalChange | null> {
-  const { serial } = tool.info;
-  const [snapshot] = await listSnapshots(transaction, serial, 1);
-  if (!snapshot) {
-    return null;
-  }
+  toolSerial: string,
+): Promise<AuditDetail[]> {
   const attempts = [
-    ...(await listUnconfirmedEntries(transaction, serial)),
-    ...(await listPendingWrites(transaction)).filter(attempt => attempt.toolSerial === serial),
+    ...(await listUnconfirmedEntries(transaction, toolSerial)),
+    ...(await listPendingWrites(transaction)).filter(attempt => attempt.toolSerial === toolSerial),
   ];
-  const unconfirmedWrites = attempts.map(attempt => attempt.detail);
-  return findExternalChange(snapshot, unconfirmedWrites, tool);
+  return attempts.map(attempt => attempt.detail);
 }

@@ -12,6 +12,6 @@ export async function takeSnapshot(
 ): Promise<string> {
   const snapshot = createBackup(createUuid(), null, getBackupContent(tool, Date.now()));
   const id = await database.runTransaction(transaction => saveSnapshot(transaction, snapshot));
-  events.emit('recordsChanged', 'backups');
+  events.emit('recordsChanged', 'snapshots');
   return id;
 }

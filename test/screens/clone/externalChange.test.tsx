@@ -21,7 +21,7 @@ test('the banner opens the old and new values', async () => {
   expect(screen.getByLabelText('Torque target: from 8.0 to 8.3 N·m')).toBeOnTheScreen();
 });
 
-test('the banner outlasts a loose cable', async () => {
+test('the banner remains after a reconnection', async () => {
   const { phone, tool } = await renderChangedTool();
 
   await swapTool(phone, tool, tool);
@@ -55,4 +55,25 @@ test('Restore snapshot brings the earlier values back', async () => {
   await pressButton('Restore');
 
   expect(tool.findPset(1)).toMatchObject({ torqueTarget: 8 });
+});
+
+test('the banner remains if the user leaves the restore before writing', async () => {
+  await renderChangedTool();
+  await pressButton('Changed since last connection');
+  await pressButton('Restore snapshot');
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Changed since last connection')).toBeVisible();
+});
+
+test('a completed restore removes the banner', async () => {
+  await renderChangedTool();
+  await pressButton('Changed since last connection');
+  await pressButton('Restore snapshot');
+
+  await pressButton('Restore');
+  await pressButton('Done');
+
+  expect(screen.queryByText('Changed since last connection')).toBeNull();
 });

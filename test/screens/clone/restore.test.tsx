@@ -64,7 +64,7 @@ describe('Replace a tool', () => {
     await reviewReplacement();
 
     expect(screen.getByText(/^The latest snapshot has no Psets/)).toBeVisible();
-    expect(screen.getByLabelText('Pset 5: from Empty to Seal plate')).toBeVisible();
+    expect(screen.getByLabelText('Pset 5: from Empty to Seal plate · 90°')).toBeVisible();
   });
 
   test('restores an earlier snapshot that is chosen by its date', async () => {
@@ -82,6 +82,14 @@ describe('Replace a tool', () => {
     await pressButton('Replace tool');
 
     expect(spare.findPset(1)).toEqual(LATCH_PSET);
+  });
+
+  test('returns to the list of tools after an incompatible choice', async () => {
+    await renderReplacementReview(createProgrammedTool(), createSpareTool({ model: 'CT-08P' }));
+
+    await pressButton('Choose another');
+
+    expect(screen.getByText('Which tool is being replaced?')).toBeVisible();
   });
 
   test('does not offer the connected tool itself', async () => {
@@ -110,7 +118,7 @@ describe('the review', () => {
     spare.writePsetElsewhere(9, STRIKER_PSET);
     await advanceTime(2000);
 
-    expect(screen.getByLabelText('Pset 9: from Striker M8 to Empty')).toBeVisible();
+    expect(screen.getByLabelText('Pset 9: from Striker M8 · 15.0 N·m to Empty')).toBeVisible();
   });
 
   test('pages through the differences of many changed Psets', async () => {

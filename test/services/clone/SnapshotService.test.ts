@@ -2,7 +2,7 @@ import type { Services } from '@/services/createServices';
 import { LATCH_PSET, STRIKER_PSET } from '@dev/simulator/samplePsets';
 import { DOOR_LINE_SETUP, PLANT_WIFI } from '@test/fixtures/audit';
 import { createProgrammedTool } from '@test/fixtures/psets';
-import { createSpareTool, plugInAndConnect } from '@test/support/clone';
+import { createSpareTool, plugInAndConnect, restoreBackup } from '@test/support/clone';
 import { getToolState, startConnectedServices, startServices } from '@test/support/services';
 
 function writeToolName(services: Services, toolName: string) {
@@ -22,7 +22,7 @@ async function listToolNames({ snapshotService }: Services, toolSerial = '24F018
 
 async function getExternalChange({ snapshotService }: Services, toolSerial = '24F01873') {
   await jest.advanceTimersByTimeAsync(0);
-  return snapshotService.externalChangeStore.getState()[toolSerial];
+  return snapshotService.findExternalChange(toolSerial);
 }
 
 describe('snapshots', () => {
@@ -101,7 +101,7 @@ describe('a change since the last connection', () => {
 
     await plugInAndConnect(phone, services, tool);
 
-    expect(await getExternalChange(services)).toBeUndefined();
+    expect(await getExternalChange(services)).toBeNull();
   });
 
   test('is not reported for a tool that is connected for the first time', async () => {
@@ -109,7 +109,7 @@ describe('a change since the last connection', () => {
 
     await plugInAndConnect(phone, services, createSpareTool());
 
-    expect(await getExternalChange(services, '24F01911')).toBeUndefined();
+    expect(await getExternalChange(services, '24F01911')).toBeNull();
   });
 
   test('is reported after an app restart', async () => {
@@ -145,7 +145,7 @@ describe('a change since the last connection', () => {
 
       await plugInAndConnect(phone, services, tool);
 
-      expect(await getExternalChange(services)).toBeUndefined();
+      expect(await getExternalChange(services)).toBeNull();
     },
   );
 
@@ -158,7 +158,7 @@ describe('a change since the last connection', () => {
 
     await plugInAndConnect(phone, services, tool);
 
-    expect(await getExternalChange(services)).toBeUndefined();
+    expect(await getExternalChange(services)).toBeNull();
   });
 
   test('holds only the edit made elsewhere that follows an unconfirmed write', async () => {
@@ -172,6 +172,89 @@ describe('a change since the last connection', () => {
     expect(await getExternalChange(services, '24F01911')).toMatchObject({
       previous: { setup: { toolName: 'Spare' }, psets: [] },
       next: { setup: { toolName: 'Spare' }, psets: [{ slot: 4 }] },
+    });
+  });
+});
+
+describe('a change that the user has not reviewed', () => {
+  async function connectChangedTool() {
+    const app = await startConnectedServices(createProgrammedTool());
+    app.tool.configureElsewhere({ activeSlot: 2 });
+    await plugInAndConnect(app.phone, app.services, app.tool);
+    await jest.advanceTimersByTimeAsync(0);
+    return app;
+  }
+
+  test('persists across an app restart', async () => {
+    const { phone } = await connectChangedTool();
+
+    const restartedServices = await startServices(phone);
+
+    expect(await getExternalChange(restartedServices)).toMatchObject({ next: { activeSlot: 2 } });
+  });
+
+  test('is merged with a later one', async () => {
+    const { phone, services, tool } = await connectChangedTool();
+    tool.configureElsewhere({ wifi: PLANT_WIFI });
+
+    await plugInAndConnect(phone, services, tool);
+
+    expect(await getExternalChange(services)).toMatchObject({
+      previous: { activeSlot: 1, wifi: null },
+      next: { activeSlot: 2, wifi: PLANT_WIFI },
+    });
+  });
+
+  test('does not gain a later write from this phone', async () => {
+    const { phone, services, tool } = await connectChangedTool();
+    await writeToolName(services, 'Door line 4');
+
+    await plugInAndConnect(phone, services, tool);
+
+    expect(await getExternalChange(services)).toMatchObject({
+      previous: { activeSlot: 1, setup: { toolName: 'Door line 4' } },
+      next: { activeSlot: 2, setup: { toolName: 'Door line 4' } },
+    });
+  });
+
+  test('is deleted once this phone has overwritten it', async () => {
+    const { services } = await connectChangedTool();
+
+    await services.psetService.setActiveSlot(getToolState(services), 3);
+
+    expect(await getExternalChange(services)).toBeNull();
+  });
+
+  test('is kept after a failed attempt to overwrite it', async () => {
+    const { services, tool } = await connectChangedTool();
+    tool.setTriggerHeld(true);
+
+    const write = services.psetService.setActiveSlot(getToolState(services), 3);
+
+    await expect(write).rejects.toMatchObject({ code: 'tool_busy' });
+    expect(await getExternalChange(services)).toMatchObject({ next: { activeSlot: 2 } });
+  });
+
+  test('is deleted once it has been reverted elsewhere', async () => {
+    const { phone, services, tool } = await connectChangedTool();
+    tool.configureElsewhere({ activeSlot: 1 });
+
+    await plugInAndConnect(phone, services, tool);
+
+    expect(await getExternalChange(services)).toBeNull();
+  });
+
+  test('keeps its Wi-Fi settings after a restore without Wi-Fi', async () => {
+    const { phone, services, tool } = await startConnectedServices();
+    const backup = await services.backupService.backUpTool('24F01873', 'Night shift');
+    tool.configureElsewhere({ wifi: PLANT_WIFI });
+    await plugInAndConnect(phone, services, tool);
+
+    await restoreBackup(services, backup);
+
+    expect(await getExternalChange(services)).toMatchObject({
+      previous: { wifi: null },
+      next: { wifi: PLANT_WIFI },
     });
   });
 });

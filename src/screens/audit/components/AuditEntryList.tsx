@@ -1,13 +1,11 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactElement, useCallback, useState } from 'react';
 import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 
+import { DayGroupItem } from '@/components/common/DayGroupItem';
 import { ListCardItem } from '@/components/common/ListCard';
-import { SectionHeader } from '@/components/common/SectionHeader';
 import { Spinner } from '@/components/common/Spinner';
 import { ScreenList } from '@/components/layout/ScreenList';
 import type { AuditLogEntry } from '@/domain/auditLog';
-import { useFormatters } from '@/hooks/useFormatters';
 import { GAP } from '@/theme/metrics';
 
 import { AuditEntryRow } from './AuditEntryRow';
@@ -25,7 +23,6 @@ export function AuditEntryList({
   hasNextPage,
   onEndReached,
 }: AuditEntryListProps): ReactElement {
-  const { formatDay } = useFormatters();
   const [isExpandedById, setIsExpandedById] = useState<Record<string, boolean>>({});
   const setExpanded = useCallback(
     (entryId: string, isExpanded: boolean) =>
@@ -38,33 +35,25 @@ export function AuditEntryList({
     return entry !== undefined && (isExpandedById[entry.id] ?? index === 0);
   }
 
-  /** Also true one past the last entry, which closes the last card. */
-  function isDayStart(index: number): boolean {
-    const [previousEntry, entry] = [entries[index - 1], entries[index]];
-    return !previousEntry || !entry || !isSameDay(previousEntry.at, entry.at);
-  }
-
-  function isCardStart(index: number): boolean {
-    return isDayStart(index) || isExpandedAt(index - 1);
-  }
-
   function renderEntry({ item: entry, index }: ListRenderItemInfo<AuditLogEntry>): ReactElement {
-    const isCardEnd = isCardStart(index + 1);
+    const isExpanded = isExpandedAt(index);
     return (
-      <View style={isCardEnd && styles.cardEnd}>
-        {isDayStart(index) && (
-          <View style={styles.dayHeader}>
-            <SectionHeader title={formatDay(entry.at)} />
+      <DayGroupItem
+        at={entry.at}
+        previousAt={entries[index - 1]?.at ?? null}
+        nextAt={entries[index + 1]?.at ?? null}
+      >
+        {({ isFirst, isLast }) => (
+          <View style={isExpanded && !isLast && styles.cardGap}>
+            <ListCardItem
+              isFirst={isFirst || isExpandedAt(index - 1)}
+              isLast={isLast || isExpanded}
+            >
+              <AuditEntryRow entry={entry} isExpanded={isExpanded} onChangeExpanded={setExpanded} />
+            </ListCardItem>
           </View>
         )}
-        <ListCardItem isFirst={isCardStart(index)} isLast={isCardEnd}>
-          <AuditEntryRow
-            entry={entry}
-            isExpanded={isExpandedAt(index)}
-            onChangeExpanded={setExpanded}
-          />
-        </ListCardItem>
-      </View>
+      </DayGroupItem>
     );
   }
 
@@ -80,7 +69,6 @@ export function AuditEntryList({
 }
 
 const styles = StyleSheet.create({
-  dayHeader: { padding: 2, paddingBottom: 8 },
-  cardEnd: { paddingBottom: GAP },
+  cardGap: { paddingBottom: GAP },
   footer: { padding: GAP },
 });

@@ -99,7 +99,7 @@ interface EntryChangesProps {
 
 function EntryChanges({ detail, isVerified }: EntryChangesProps): ReactElement {
   const { t } = useTranslation('audit');
-  const describeChanges = useDescribeAuditChanges();
+  const describeChanges = useDescribeAuditChanges('summary');
   return (
     <View style={styles.changes}>
       {!isVerified && <AppText variant="bodyStrong">{t('attemptedChanges')}</AppText>}

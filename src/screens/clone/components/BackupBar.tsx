@@ -20,7 +20,7 @@ export function BackupBar(): ReactElement {
   // Offered again after a failure, so that it need not be typed twice.
   const [unsavedName, setUnsavedName] = useState<string | null>(null);
 
-  const backUp = useAction(async () => {
+  const backupAction = useAction(async () => {
     const source = { toolName: getToolName(tool), date: formatDate(Date.now()) };
     const name = await promptText({
       title: t('backup.promptTitle'),
@@ -43,8 +43,8 @@ export function BackupBar(): ReactElement {
       <Button
         icon="content-copy"
         label={t('backup.action')}
-        isBusy={backUp.isPending}
-        onPress={() => backUp.run()}
+        isBusy={backupAction.isPending}
+        onPress={backupAction.run}
       />
     </ActionBar>
   );

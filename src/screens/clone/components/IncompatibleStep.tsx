@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListCard } from '@/components/common/ListCard';
-import type { Backup, BackupIncompatibility } from '@/domain/backup';
+import type { Backup } from '@/domain/backup';
+import type { BackupIncompatibility } from '@/domain/clone/backupCompatibility';
 import type { ToolNavigation } from '@/navigation/routes';
 import { useConnectedTool } from '@/stores/useConnectionStore';
 
@@ -16,13 +17,18 @@ import { SlotIssuesBanner } from './SlotIssuesBanner';
 interface IncompatibleStepProps {
   backup: Backup;
   incompatibility: BackupIncompatibility;
+  isReplacement: boolean;
 }
 
-export function IncompatibleStep({ backup, incompatibility }: IncompatibleStepProps): ReactElement {
+export function IncompatibleStep({
+  backup,
+  incompatibility,
+  isReplacement,
+}: IncompatibleStepProps): ReactElement {
   const { t } = useTranslation(['clone', 'failures']);
   const navigation = useNavigation<ToolNavigation>();
   const { info } = useConnectedTool();
-  const { reason } = incompatibility;
+  const { reason, failingSlots } = incompatibility;
 
   return (
     <RestoreStep
@@ -37,7 +43,7 @@ export function IncompatibleStep({ backup, incompatibility }: IncompatibleStepPr
         ) : (
           <Button
             label={t('incompatible.chooseAnother')}
-            onPress={() => navigation.popTo('Clone')}
+            onPress={() => navigation.popTo(isReplacement ? 'ReplaceTool' : 'Clone')}
           />
         )
       }
@@ -56,10 +62,9 @@ export function IncompatibleStep({ backup, incompatibility }: IncompatibleStepPr
         />
       </ListCard>
       <RestoreSource backup={backup} />
-      {reason === 'ranges' &&
-        incompatibility.failingSlots.map(slotIssues => (
-          <SlotIssuesBanner key={slotIssues.slot} tone="nok" {...slotIssues} />
-        ))}
+      {failingSlots.map(slotIssues => (
+        <SlotIssuesBanner key={slotIssues.slot} tone="nok" {...slotIssues} />
+      ))}
     </RestoreStep>
   );
 }

@@ -6,7 +6,8 @@ import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ListCard } from '@/components/common/ListCard';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { type Backup, findBackupIncompatibility } from '@/domain/backup';
+import type { Backup } from '@/domain/backup';
+import { findBackupIncompatibility } from '@/domain/clone/backupCompatibility';
 import { createRestorePlan, type RestorePlan } from '@/domain/clone/restorePlan';
 import { validateWifiPassword } from '@/domain/setupValidation';
 import { hasWifi } from '@/domain/toolModel';
@@ -29,11 +30,15 @@ export interface RestoreRequest {
 interface ReviewStepProps {
   backup: Backup;
   isReplacement: boolean;
-  restore: Action<RestoreRequest>;
+  restoreAction: Action<RestoreRequest>;
 }
 
-/** It stays mounted while `restore` runs, so that a failure keeps the user's input. */
-export function ReviewStep({ backup, isReplacement, restore }: ReviewStepProps): ReactElement {
+/** It stays mounted while `restoreAction` runs, so that a failure keeps the user's input. */
+export function ReviewStep({
+  backup,
+  isReplacement,
+  restoreAction,
+}: ReviewStepProps): ReactElement {
   const { t } = useTranslation('clone');
   const navigation = useNavigation<ToolScreenProps<'Restore'>['navigation']>();
   const tool = useConnectedTool();
@@ -55,14 +60,20 @@ export function ReviewStep({ backup, isReplacement, restore }: ReviewStepProps):
     if (passwordErrorCode) {
       setSubmitCount(submitCount + 1);
     } else {
-      restore.run({ plan, wifiPassword });
+      restoreAction.run({ plan, wifiPassword });
     }
   }
 
   if (incompatibility) {
-    return <IncompatibleStep backup={backup} incompatibility={incompatibility} />;
+    return (
+      <IncompatibleStep
+        backup={backup}
+        incompatibility={incompatibility}
+        isReplacement={isReplacement}
+      />
+    );
   }
-  if (restore.isPending) {
+  if (restoreAction.isPending) {
     return <RunningStep />;
   }
   return (

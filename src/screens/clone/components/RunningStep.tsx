@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { ListCard } from '@/components/common/ListCard';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import type { RestoreProgress } from '@/services/clone/RestoreService';
-import { useRestoreProgress } from '@/stores/useCloneStore';
+import { useRestoreProgress } from '@/stores/useRestoreProgress';
 
 import { RestoreStep } from './RestoreStep';
 

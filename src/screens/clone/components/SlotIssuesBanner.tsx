@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
-import type { SlotIssues } from '@/domain/backup';
+import type { SlotIssues } from '@/domain/clone/backupCompatibility';
 import { useDescribePsetIssue } from '@/hooks/useDescribePsetIssue';
 
 interface SlotIssuesBannerProps extends SlotIssues {

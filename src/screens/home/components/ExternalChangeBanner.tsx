@@ -9,34 +9,34 @@ import { SheetContent } from '@/components/overlay/SheetContent';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { ConfigurationChanges } from '@/components/tool/ConfigurationChanges';
 import type { ExternalChange } from '@/domain/clone/externalChange';
+import { useAction } from '@/hooks/useAction';
+import { useExternalChange } from '@/hooks/useBackups';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useServices } from '@/hooks/useServices';
 import type { ToolNavigation } from '@/navigation/routes';
-import { useExternalChange } from '@/stores/useCloneStore';
 import { useConnectedTool } from '@/stores/useConnectionStore';
 
 type Decision = 'keep' | 'undo';
 
-/** Renders until the user has decided about the edits made elsewhere. */
+/** Renders until the user has kept or overwritten the edits made elsewhere. */
 export function ExternalChangeBanner(): ReactElement | null {
   const { t } = useTranslation('clone');
   const navigation = useNavigation<ToolNavigation>();
   const { snapshotService } = useServices();
   const { showSheet } = useOverlay();
   const toolSerial = useConnectedTool().info.serial;
-  const externalChange = useExternalChange(toolSerial);
+  const externalChange = useExternalChange(toolSerial).data;
 
-  async function reviewChange(change: ExternalChange): Promise<void> {
+  const reviewAction = useAction(async (change: ExternalChange) => {
     const decision = await showSheet<Decision>(close => (
       <ExternalChangeSheet change={change} onDecide={close} />
     ));
-    if (decision !== undefined) {
-      snapshotService.dismissExternalChange(toolSerial);
+    if (decision === 'keep') {
+      await snapshotService.dismissExternalChange(toolSerial);
+    } else if (decision === 'undo') {
+      navigation.navigate('Restore', { backupId: change.snapshotId });
     }
-    if (decision === 'undo') {
-      navigation.navigate('Restore', { backupId: change.snapshot.id });
-    }
-  }
+  });
 
   if (!externalChange) {
     return null;
@@ -46,7 +46,7 @@ export function ExternalChangeBanner(): ReactElement | null {
       tone="warning"
       icon="compare-horizontal"
       title={t('externalChange.title')}
-      action={{ label: t('externalChange.view'), onPress: () => void reviewChange(externalChange) }}
+      action={{ label: t('externalChange.view'), onPress: () => reviewAction.run(externalChange) }}
     />
   );
 }
@@ -62,7 +62,7 @@ function ExternalChangeSheet({ change, onDecide }: ExternalChangeSheetProps): Re
   return (
     <SheetContent
       title={t('externalChange.title')}
-      subtitle={t('externalChange.message', { date: formatDateTime(change.snapshot.createdAt) })}
+      subtitle={t('externalChange.message', { date: formatDateTime(change.snapshotCreatedAt) })}
       footer={
         <ButtonRow>
           <Button

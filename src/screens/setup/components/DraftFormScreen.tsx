@@ -6,10 +6,9 @@ import { Button } from '@/components/common/Button';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { ConnectedToolHeader } from '@/components/tool/ConnectedToolHeader';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import type { DraftFormActions } from '@/screens/setup/useDraftForm';
-
-import { SetupHeader } from './SetupHeader';
 
 interface DraftFormScreenProps {
   title: string;
@@ -33,7 +32,7 @@ export function DraftFormScreen({
 
   return (
     <Screen
-      header={<SetupHeader title={title} />}
+      header={<ConnectedToolHeader title={title} helpTopic="setup" />}
       footer={
         <ActionBar>
           <Button
