@@ -20,6 +20,7 @@ import { runActivePset } from './tool/runActivePset';
 import { ToolFaults } from './tool/ToolFaults';
 import {
   appendBounded,
+  copyToolMemory,
   createToolMemory,
   type ToolMemory,
   type ToolMemoryOptions,
@@ -48,8 +49,8 @@ export class SimulatedTool {
   private readonly processor: CommandProcessor;
 
   constructor({ getTime = () => Date.now(), ...options }: SimulatedToolOptions = {}) {
-    // A deep copy, so that tools built from the same options share no state.
-    this.memory = JSON.parse(JSON.stringify(options.memory ?? createToolMemory(options)));
+    // A copy, so that tools built from the same options share no state.
+    this.memory = copyToolMemory(options.memory ?? createToolMemory(options));
     this.storage = new ToolStorage(this.memory, getTime);
     const { memory, storage, faults, events } = this;
     const toolModel = findToolModel(memory.model);

@@ -27,7 +27,7 @@ export interface Scenario {
   usb: SimulatedUsb;
   /** The door line's CT-18P, a factory-fresh spare CT-18P, a CT-08P and a CA-60R. */
   tools: [SimulatedTool, SimulatedTool, SimulatedTool, SimulatedTool];
-  /** Returns plain JSON that refers to the tools' live memory, so serialise it at once. */
+  /** The state refers to the tools' live memory, so store a structured clone of it at once. */
   getState(): ScenarioState;
   /** Reports every change of `getState()`, including each stored firmware block. */
   onChange(listener: () => void): Unsubscribe;

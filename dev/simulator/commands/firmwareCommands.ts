@@ -1,3 +1,4 @@
+import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { CommandRequest } from '@/protocol/messages';
@@ -12,7 +13,6 @@ import {
   rejectUnless,
 } from './commandContext';
 import { alterPset } from './faultyWrites';
-import { ResumableSha256 } from './ResumableSha256';
 
 const MIN_BATTERY_PERCENT = 50;
 
@@ -56,7 +56,7 @@ export const FIRMWARE_HANDLERS: CommandHandlers<FirmwareCommand> = {
     const message = `The block has ${tail.length} bytes, expected at most ${maxLength}`;
     rejectUnless(tail.length <= maxLength, 'invalid_request', message);
     const bytes = applyStorageFaults(faults, tail, offset);
-    image.hashState = ResumableSha256.fromState(image.hashState).update(bytes).getState();
+    image.bytes.set(bytes, offset);
     image.offset += bytes.length;
     const isReplyLost =
       applyTransferFault(context, image) || applyLostAcknowledgement(context, offset);
@@ -65,7 +65,7 @@ export const FIRMWARE_HANDLERS: CommandHandlers<FirmwareCommand> = {
 
   verify_firmware(context) {
     const image = getStoredImage(context);
-    const digest = bytesToHex(ResumableSha256.fromState(image.hashState).digest());
+    const digest = bytesToHex(sha256(image.bytes));
     if (image.offset !== image.imageLength || digest !== image.imageSha256) {
       context.memory.storedImage = null;
       context.storage.logError(TOOL_ERROR_CODES.imageChecksum);
@@ -93,7 +93,7 @@ function checkBattery({ batteryPercent }: ToolMemory): void {
 }
 
 function createEmptyImage(header: CommandRequest<'begin_firmware'>): StoredImage {
-  return { ...header, offset: 0, hashState: new ResumableSha256().getState(), isVerified: false };
+  return { ...header, offset: 0, bytes: new Uint8Array(header.imageLength), isVerified: false };
 }
 
 function getStoredImage({ memory, session }: CommandContext): StoredImage {

@@ -30,17 +30,18 @@ export interface ToolMemoryOptions extends Partial<ToolProperties> {
   calibration?: Partial<ToolCalibration>;
 }
 
-/** The image in the bootloader. Only a running hash of its bytes is kept. */
+/** The bootloader's image area. */
 export interface StoredImage {
   version: string;
   imageLength: number;
   imageSha256: string;
   offset: number;
-  hashState: number[];
+  /** Has `imageLength` bytes, of which the first `offset` are written. */
+  bytes: Uint8Array;
   isVerified: boolean;
 }
 
-/** A tool's non-volatile state. It is plain JSON. */
+/** A tool's non-volatile state. It is plain JSON, except for `storedImage.bytes`. */
 export interface ToolMemory extends ToolProperties {
   mode: ToolInfo['mode'];
   clockOffsetMs: number;
@@ -116,6 +117,14 @@ export function createToolMemory({
     errorLog: [],
     storedImage: null,
     installedImageSha256: null,
+  };
+}
+
+/** A deep copy. Hermes has no `structuredClone`. */
+export function copyToolMemory({ storedImage, ...jsonFields }: ToolMemory): ToolMemory {
+  return {
+    ...JSON.parse(JSON.stringify(jsonFields)),
+    storedImage: storedImage && { ...storedImage, bytes: new Uint8Array(storedImage.bytes) },
   };
 }
 
