@@ -88,7 +88,7 @@ export class SimulatedTool {
       return null;
     }
     const result = runActivePset(this.storage, jointFault);
-    if (result) {
+    if (result && this.processor.hasSession) {
       this.events.emit('result', result);
     }
     this.events.emit('change');
@@ -161,6 +161,7 @@ export class SimulatedTool {
       appendBounded(this.receivedWrites, body, REQUEST_HISTORY_CAPACITY);
     }
     const reply = this.processor.processRequest(request);
+    this.events.emit('request', body);
     if (isWrite || body.command === 'send_block') {
       this.events.emit('change');
     }

@@ -54,6 +54,10 @@ export class SimulatedUsb implements UsbSerial {
     return this.events.events.devicesChanged?.length ?? 0;
   }
 
+  get openPortCount(): number {
+    return this.attachments.filter(({ port }) => port?.isOpen).length;
+  }
+
   /** Plugs `tool` in, or replugs it, and returns its new device name. */
   attachTool(tool: SimulatedTool, { hasPermission = true } = {}): string {
     this.detachTool(tool);

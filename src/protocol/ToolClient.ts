@@ -15,6 +15,7 @@ import {
   type CommandResponse,
   COMMANDS,
   type IdempotentCommand,
+  noSessionSchema,
   PROTOCOL_VERSION,
   rejectionSchema,
   resultEventSchema,
@@ -27,6 +28,9 @@ const TIMEOUT_MS_BY_COMMAND: Partial<Record<Command, number>> = {
   begin_firmware: 40_000,
   verify_firmware: 20_000,
 };
+
+const MAX_READING_ATTEMPT_COUNT = 5;
+const MAX_CLOCK_ROUND_TRIP_MS = 1000;
 
 interface Reply<Name extends Command> {
   body: CommandResponse<Name>;
@@ -69,13 +73,18 @@ export class ToolClient {
     return (await this.exchangeFrames(command, request, tail)).body;
   }
 
-  /** Sends a command that changes the tool. Call it only inside `runAuditedWrite`. */
+  /**
+   * Sends a command that changes the tool. Call it only inside `runAuditedWrite`. With an
+   * `expectedConfigurationRevision`, the tool rejects it at any other revision.
+   */
   sendWrite<Name extends WriteCommand>(
     command: Name,
     request: CommandRequest<Name>,
+    expectedConfigurationRevision?: number,
   ): Promise<CommandResponse<Name>> {
+    const guards = { expectedSerial: this.info.serial, expectedConfigurationRevision };
     return this.writeMutex.runExclusive(async () => {
-      const guardedRequest = { ...request, expectedSerial: this.info.serial };
+      const guardedRequest = { ...guards, ...request };
       return (await this.exchangeFrames(command, guardedRequest, EMPTY_TAIL)).body;
     });
   }
@@ -89,22 +98,29 @@ export class ToolClient {
   }
 
   /** Repeats the handshake, which is the only source of a bootloader's current battery level. */
-  readInfo(): Promise<ToolInfo> {
-    return this.sendRequest('hello', { sessionId: this.sessionId });
+  async readInfo(): Promise<ToolInfo> {
+    const info = await this.sendRequest('hello', { sessionId: this.sessionId });
+    // A controller keeps the port open while its tool is exchanged.
+    if (info.serial !== this.info.serial) {
+      await this.transport.close();
+      const message = `The serial is now ${info.serial}, expected ${this.info.serial}`;
+      throw new AppError('serial_mismatch', message);
+    }
+    return info;
   }
 
+  /** Reads again if the tool changes meanwhile, so a reading never mixes two configurations. */
   async readToolState(): Promise<ToolState> {
-    // Status goes first: a change during the later reads then shows in the next status poll.
-    const [status, clockOffsetMs, calibration, setup, wifiState, slotReplies] = await Promise.all([
-      this.sendRequest('read_status', {}),
-      this.sendRequest('read_clock', {}).then(({ time }) => time - Date.now()),
-      this.sendRequest('read_calibration', {}),
-      this.sendRequest('read_setup', {}),
-      this.sendRequest('read_wifi', {}),
-      Promise.all(SLOTS.map(slot => this.sendRequest('read_pset', { slot }))),
-    ]);
-    const psets = slotReplies.flatMap(({ toolPset }) => toolPset ?? []);
-    return { info: this.info, status, calibration, setup, ...wifiState, psets, clockOffsetMs };
+    for (let attemptCount = 0; attemptCount < MAX_READING_ATTEMPT_COUNT; attemptCount++) {
+      const { configurationRevision } = await this.sendRequest('read_status', {});
+      const settings = await this.readSettings();
+      const status = await this.sendRequest('read_status', {});
+      if (status.configurationRevision === configurationRevision) {
+        return { info: this.info, status, ...settings };
+      }
+    }
+    const message = `configurationRevision changed during ${MAX_READING_ATTEMPT_COUNT} readings`;
+    throw new AppError('tool_reply_invalid', message);
   }
 
   /** Unknown events are ignored, so that newer firmware can add some. */
@@ -117,6 +133,32 @@ export class ToolClient {
     });
   }
 
+  private async readSettings(): Promise<Omit<ToolState, 'info' | 'status'>> {
+    const [clockOffsetMs, calibration, setup, wifiState, slotReplies] = await Promise.all([
+      this.readClockOffset(),
+      this.sendRequest('read_calibration', {}),
+      this.sendRequest('read_setup', {}),
+      this.sendRequest('read_wifi', {}),
+      Promise.all(SLOTS.map(slot => this.sendRequest('read_pset', { slot }))),
+    ]);
+    const psets = slotReplies.flatMap(({ toolPset }) => toolPset ?? []);
+    return { calibration, setup, ...wifiState, psets, clockOffsetMs };
+  }
+
+  /** A late reply makes the tool's clock appear behind, so the highest offset is the closest. */
+  private async readClockOffset(): Promise<number> {
+    let offsetMs = -Infinity;
+    for (let attemptCount = 0; attemptCount < MAX_READING_ATTEMPT_COUNT; attemptCount++) {
+      const sendTime = Date.now();
+      const { time } = await this.sendRequest('read_clock', {});
+      offsetMs = Math.max(offsetMs, time - Date.now());
+      if (Date.now() - sendTime <= MAX_CLOCK_ROUND_TRIP_MS) {
+        break;
+      }
+    }
+    return offsetMs;
+  }
+
   private async exchangeFrames<Name extends Command>(
     command: Name,
     request: object,
@@ -125,6 +167,11 @@ export class ToolClient {
     const reply = await this.requestWindow.runExclusive(() =>
       this.transport.send({ body: { command, ...request }, tail }, TIMEOUT_MS_BY_COMMAND[command]),
     );
+    // The tool may have executed an earlier attempt before it restarted, so this is no refusal.
+    if (reply.type === 'rejection' && noSessionSchema.safeParse(reply.body).success) {
+      await this.transport.close();
+      throw new AppError('tool_disconnected', `The tool had no session for ${command}`);
+    }
     const body = parseReply<unknown>(command, reply, COMMANDS[command].response);
     return { body: body as CommandResponse<Name>, tail: reply.tail };
   }

@@ -119,6 +119,7 @@ export const WRITE_COMMANDS = {
 export const COMMANDS = { ...IDEMPOTENT_COMMANDS, ...WRITE_COMMANDS };
 
 export const rejectionSchema = z.object({ code: z.enum(REJECTION_CODES), message: z.string() });
+export const noSessionSchema = z.object({ code: z.literal('no_session') });
 export const resultEventSchema = z.object({ event: z.literal('result'), result: resultSchema });
 
 export type Command = keyof typeof COMMANDS;

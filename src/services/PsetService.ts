@@ -6,11 +6,12 @@ import { evaluateForm, hasEdits } from '@/domain/psetForm/evaluateForm';
 import { validatePset } from '@/domain/psetValidation';
 import { findToolPset, type ToolState } from '@/domain/tool';
 
+import { readUnchangedRevision } from './readUnchangedRevision';
 import type { ServiceContext } from './ServiceContext';
 
 /**
  * Changes a tool's slots. Each method takes the reading that the user saw as `tool`: the write
- * is refused if another tool is connected, or if the slot's revision has changed since.
+ * is refused if another tool is connected, or if the slot has changed since.
  */
 export class PsetService {
   constructor(private readonly context: ServiceContext) {
@@ -37,26 +38,50 @@ export class PsetService {
     await toolWriteService.runAuditedWrite({
       toolSerial,
       detail,
-      send: client => client.sendWrite('write_pset', { slot, pset, expectedRevision }),
+      async send(client) {
+        const configurationRevision = await readUnchangedRevision(client, tool, reading =>
+          findToolPset(reading, slot),
+        );
+        await client.sendWrite(
+          'write_pset',
+          { slot, pset, expectedRevision },
+          configurationRevision,
+        );
+      },
     });
   }
 
   async clearSlot(tool: ToolState, slot: number): Promise<void> {
-    const { pset, revision } = getToolPset(tool, slot);
+    const { pset, revision: expectedRevision } = getToolPset(tool, slot);
     await this.context.toolWriteService.runAuditedWrite({
       toolSerial: tool.info.serial,
       detail: { kind: 'clear_slot', slot, previous: pset },
-      send: client => client.sendWrite('clear_slot', { slot, expectedRevision: revision }),
+      async send(client) {
+        const configurationRevision = await readUnchangedRevision(client, tool, reading =>
+          findToolPset(reading, slot),
+        );
+        await client.sendWrite('clear_slot', { slot, expectedRevision }, configurationRevision);
+      },
     });
   }
 
   async setActiveSlot(tool: ToolState, slot: number): Promise<void> {
-    const { pset, revision } = getToolPset(tool, slot);
+    const { pset, revision: expectedRevision } = getToolPset(tool, slot);
     const previousSlot = tool.status.activeSlot;
     await this.context.toolWriteService.runAuditedWrite({
       toolSerial: tool.info.serial,
       detail: { kind: 'set_active_slot', previousSlot, slot, psetName: pset.name },
-      send: client => client.sendWrite('set_active_slot', { slot, expectedRevision: revision }),
+      async send(client) {
+        const configurationRevision = await readUnchangedRevision(client, tool, reading => [
+          findToolPset(reading, slot),
+          reading.status.activeSlot,
+        ]);
+        await client.sendWrite(
+          'set_active_slot',
+          { slot, expectedRevision },
+          configurationRevision,
+        );
+      },
     });
   }
 

@@ -1,9 +1,7 @@
-import isEqual from 'fast-deep-equal';
-
-import { AppError } from '@/domain/appError';
 import type { GeneralSetup, WifiSettings } from '@/domain/configuration';
 import { createToolRecord, type ToolState } from '@/domain/tool';
 
+import { readUnchangedRevision } from './readUnchangedRevision';
 import type { ServiceContext } from './ServiceContext';
 
 /** Writes a tool's own settings. Each `tool` is the reading that the user was looking at. */
@@ -15,8 +13,8 @@ export class SetupService {
       toolSerial: tool.info.serial,
       detail: { kind: 'write_setup', previous: tool.setup, next: setup },
       async send(client) {
-        assertUnchanged('setup', tool.setup, await client.sendRequest('read_setup', {}));
-        await client.sendWrite('write_setup', { setup });
+        const revision = await readUnchangedRevision(client, tool, reading => reading.setup);
+        await client.sendWrite('write_setup', { setup }, revision);
       },
     });
   }
@@ -33,11 +31,9 @@ export class SetupService {
         previousWifiRevision: wifiRevision,
       },
       async send(client) {
-        assertUnchanged('wifi', { wifi, wifiRevision }, await client.sendRequest('read_wifi', {}));
-        await client.sendWrite('write_wifi', {
-          settings,
-          password: settings.wifiSecurity === 'open' ? null : password,
-        });
+        const revision = await readUnchangedRevision(client, tool, reading => reading.wifiRevision);
+        const request = { settings, password: settings.wifiSecurity === 'open' ? null : password };
+        await client.sendWrite('write_wifi', request, revision);
       },
     });
   }
@@ -66,15 +62,5 @@ export class SetupService {
       detail: { kind: 'record_service', servicedAt, cyclesSinceService },
       send: client => client.sendWrite('record_service', { at: servicedAt }),
     });
-  }
-}
-
-/**
- * These writes replace every field and carry no revision. Without this check, a change made since
- * the last status poll would be reverted, and the audit entry would hold a false previous value.
- */
-function assertUnchanged<Value>(name: string, expected: Value, actual: Value): void {
-  if (!isEqual(expected, actual)) {
-    throw new AppError('revision_mismatch', `The tool's ${name} changed after it was read`);
   }
 }

@@ -13,7 +13,7 @@ import {
 import { FAULTY_WRITE_HANDLERS } from './faultyWrites';
 import { BOOTLOADER_COMMANDS, FIRMWARE_HANDLERS } from './firmwareCommands';
 import { READ_HANDLERS } from './readCommands';
-import { WRITE_HANDLERS } from './writeCommands';
+import { checkExpectedValue, WRITE_HANDLERS } from './writeCommands';
 
 const HANDLERS: CommandHandlers<Command> = {
   ...READ_HANDLERS,
@@ -49,6 +49,10 @@ export class CommandProcessor {
     });
   }
 
+  get hasSession(): boolean {
+    return this.session !== null;
+  }
+
   /** Returns the reply, or null if a fault suppresses it. */
   processRequest(request: Request): Frame | null {
     const { session } = this;
@@ -59,6 +63,11 @@ export class CommandProcessor {
       return session.lastWriteReply;
     }
     const reply = this.createReply(request);
+    if (this.tool.faults.active.restartsBeforeReply) {
+      delete this.tool.faults.active.restartsBeforeReply;
+      this.session = null;
+      return null;
+    }
     if (request.requestId > getLastWriteId(session)) {
       session.lastWriteReply = reply;
     }
@@ -68,7 +77,8 @@ export class CommandProcessor {
   private createReply(request: Request): Frame | null {
     const { requestId } = request;
     try {
-      const output = this.runCommand(this.parseCommand(request.body.command), request);
+      const session = this.getSession(request);
+      const output = this.runCommand(this.parseCommand(request.body.command), request, session);
       return output instanceof Uint8Array
         ? { type: 'response', requestId, body: {}, tail: output }
         : output && { type: 'response', requestId, body: output, tail: EMPTY_TAIL };
@@ -94,12 +104,19 @@ export class CommandProcessor {
     return name as Command;
   }
 
-  private runCommand<Name extends Command>(command: Name, request: Request): object | null {
-    if (command === 'hello') {
+  private getSession(request: Request): Session {
+    if (request.body.command === 'hello') {
       this.startSession(parseParameters('hello', request).sessionId);
     }
-    const { session } = this;
-    rejectUnless(session, 'invalid_request', 'hello must come first');
+    rejectUnless(this.session, 'no_session', 'hello must come first');
+    return this.session;
+  }
+
+  private runCommand<Name extends Command>(
+    command: Name,
+    request: Request,
+    session: Session,
+  ): object | null {
     if (isWriteCommand(command)) {
       this.checkWrite(request, session);
     }
@@ -122,7 +139,8 @@ export class CommandProcessor {
 
   private checkWrite({ requestId, body }: Request, session: Session): void {
     const lastWriteId = getLastWriteId(session);
-    const { serial } = this.tool.memory;
+    const { serial, configurationRevision } = this.tool.memory;
+    const { expectedConfigurationRevision = configurationRevision } = body;
     rejectUnless(
       requestId > lastWriteId,
       'stale_request',
@@ -134,6 +152,11 @@ export class CommandProcessor {
       `expectedSerial is ${body.expectedSerial}, but this tool is ${serial}`,
     );
     rejectUnless(!this.isBusy, 'tool_busy', 'A rundown is in progress');
+    checkExpectedValue(
+      'expectedConfigurationRevision',
+      expectedConfigurationRevision,
+      configurationRevision,
+    );
   }
 
   private selectHandler<Name extends Command>(command: Name): CommandHandlers<Command>[Name] {

@@ -13,6 +13,8 @@ import type { ToolStorage } from '@dev/simulator/tool/ToolStorage';
 
 export interface ToolEvents {
   change(): void;
+  /** The tool has executed or rejected a request, and has not replied yet. */
+  request(body: Record<string, unknown>): void;
   result(result: Result): void;
   /** `durationMs` overrides the usual time until the tool enumerates again. */
   reboot(durationMs?: number): void;
@@ -54,7 +56,7 @@ export type CommandHandlers<Names extends Command> = {
 /** Thrown before anything has changed, and sent as a rejection frame. */
 export class Rejection extends Error {
   constructor(
-    readonly code: RejectionCode,
+    readonly code: RejectionCode | 'no_session',
     message: string,
   ) {
     super(message);
@@ -63,7 +65,7 @@ export class Rejection extends Error {
 
 export function rejectUnless(
   condition: unknown,
-  code: RejectionCode,
+  code: Rejection['code'],
   message: string,
 ): asserts condition {
   if (!condition) {

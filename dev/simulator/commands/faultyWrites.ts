@@ -4,7 +4,7 @@ import type { Pset } from '@/domain/pset';
 import type { Command } from '@/protocol/messages';
 
 import type { CommandHandlers } from './commandContext';
-import { WRITE_HANDLERS } from './writeCommands';
+import { checkExpectedValue, WRITE_HANDLERS } from './writeCommands';
 
 const TIME_ERROR_MS = 60_000;
 
@@ -23,8 +23,10 @@ export const FAULTY_WRITE_HANDLERS: Partial<CommandHandlers<Command>> = {
     WRITE_HANDLERS.set_clock(context, { time: time + TIME_ERROR_MS }),
   record_service: (context, { at }) =>
     WRITE_HANDLERS.record_service(context, { at: at + TIME_ERROR_MS }),
-  write_calibration: ({ storage }, { calibrationFactor, calibratedAt }) =>
-    storage.writeCalibration(roundDecimal(calibrationFactor + 0.01, 4), calibratedAt),
+  write_calibration({ storage, memory }, { expectedFactor, calibrationFactor, calibratedAt }) {
+    checkExpectedValue('expectedFactor', expectedFactor, memory.calibration.calibrationFactor);
+    storage.writeCalibration(roundDecimal(calibrationFactor + 0.01, 4), calibratedAt);
+  },
   commit_restore: (context, request) =>
     WRITE_HANDLERS.commit_restore(context, { ...request, setup: alterSetup(request.setup) }),
   clear_slot: () => ({}),

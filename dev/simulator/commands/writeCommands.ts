@@ -87,14 +87,9 @@ export const WRITE_HANDLERS: CommandHandlers<
     psetsBySlot.set(slot, pset);
   },
 
-  commit_restore({ storage, memory, session, toolModel }, request) {
+  commit_restore({ storage, session, toolModel }, request) {
     const { restoreId, stagedSlots, activeSlot, setup, wifi } = request;
     const psetsBySlot = getStagingArea(session, restoreId);
-    checkExpectedValue(
-      'expectedConfigurationRevision',
-      request.expectedConfigurationRevision,
-      memory.configurationRevision,
-    );
     checkStagedSlots(psetsBySlot, stagedSlots, activeSlot);
     if (wifi) {
       checkWifi(wifi, toolModel);
@@ -110,7 +105,7 @@ export const WRITE_HANDLERS: CommandHandlers<
   },
 };
 
-function checkExpectedValue<Value>(name: string, expected: Value, actual: Value): void {
+export function checkExpectedValue<Value>(name: string, expected: Value, actual: Value): void {
   const message = `${name} is ${expected}, but the tool holds ${actual}`;
   rejectUnless(expected === actual, 'revision_mismatch', message);
 }

@@ -23,6 +23,7 @@ interface PortOptions {
 
 /** One open connection. It carries bytes between the app and a tool, and applies link faults. */
 export class SimulatedPort implements SerialPort {
+  isOpen = true;
   private readonly requestChannel: LinkChannel;
   private readonly replyChannel: LinkChannel;
   private readonly decoder = new FrameDecoder();
@@ -32,7 +33,6 @@ export class SimulatedPort implements SerialPort {
   private lastChunk: Uint8Array | null = null;
   private usedBufferCount = 0;
   private isToolHalted = false;
-  private isOpen = true;
 
   constructor(private readonly options: PortOptions) {
     const { link, tool } = options;

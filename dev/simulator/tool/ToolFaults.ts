@@ -5,6 +5,7 @@ interface TransferFaultOptions {
 
 interface ActiveToolFaults {
   storesDifferentValue?: boolean;
+  restartsBeforeReply?: boolean;
   bootDelayMs?: number;
   revertsFirmware?: boolean;
   slotAlteredByUpgrade?: number;
@@ -29,6 +30,14 @@ export class ToolFaults {
   /** Acknowledges the next write that changes the tool, but stores another value, or none. */
   storeDifferentValue(): void {
     this.active.storesDifferentValue = true;
+  }
+
+  /**
+   * Executes the next write, and restarts instead of replying. The port stays open, as it does
+   * behind a bridge chip or a controller.
+   */
+  restartBeforeReply(): void {
+    this.active.restartsBeforeReply = true;
   }
 
   /** The reboot into a new image takes `delayMs`. */
