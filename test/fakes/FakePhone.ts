@@ -1,6 +1,6 @@
 import { Buffer } from 'buffer';
 import { createNanoEvents } from 'nanoevents';
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database } from 'sql.js';
 
 import type { ExternalFile } from '@/platform/files';
 import type { Platform } from '@/platform/platform';
@@ -22,6 +22,7 @@ interface SharedFileContent {
 
 /** A phone's hardware and storage. It outlives the app, so that a test can restart the app. */
 export class FakePhone {
+  readonly database: SqlJsDatabase;
   readonly fileStore = new MemoryFileStore();
   readonly cloud = new MemoryCloud();
   readonly storedItems = new Map<string, string>();
@@ -34,6 +35,7 @@ export class FakePhone {
   pickedFile: ExternalFile | null = null;
   /** What the date picker returns next; null is a cancellation. */
   pickedDay: number | null = null;
+  onStatementExecuted?: () => void;
 
   private readonly events = createNanoEvents();
   private isOnline = true;
@@ -41,12 +43,23 @@ export class FakePhone {
 
   private constructor(
     readonly usb: SimulatedUsb,
-    readonly database: SqlJsDatabase,
-  ) {}
+    private readonly sqlite: Database,
+  ) {
+    this.database = new SqlJsDatabase(sqlite, () => this.onStatementExecuted?.());
+  }
 
-  static async create(usb = new SimulatedUsb()) {
-    const { Database } = await initSqlJs();
-    return new FakePhone(usb, new SqlJsDatabase(new Database()));
+  /** `databaseFile` is the result of another phone's `powerOff`. */
+  static async create(usb = new SimulatedUsb(), databaseFile?: Uint8Array) {
+    const sqlJs = await initSqlJs();
+    return new FakePhone(usb, new sqlJs.Database(databaseFile));
+  }
+
+  /** Kills the app, frees the database's WebAssembly memory and returns the database file. */
+  async powerOff() {
+    await this.appProcess?.kill();
+    const databaseFile = this.sqlite.export();
+    this.sqlite.close();
+    return databaseFile;
   }
 
   /** Kills the running app, if any, and returns the platform for its next run. */
