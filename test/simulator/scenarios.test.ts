@@ -63,7 +63,7 @@ test('a fresh install has nothing attached and no history', async () => {
 
 describe('a saved scenario', () => {
   function saveAndRebuild(scenario) {
-    const savedState = JSON.parse(JSON.stringify(scenario.getState()));
+    const savedState = structuredClone(scenario.getState());
     return createScenario('default', { savedState });
   }
 

@@ -19,8 +19,6 @@ import {
 import { createUniqueName } from '@/domain/library/uniqueName';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { assertToolUnchanged } from './assertToolUnchanged';
-
 /** The named backups of the Library. */
 export class BackupService {
   constructor(private readonly context: ServiceContext) {}
@@ -34,11 +32,9 @@ export class BackupService {
     return findBackup(this.context.database, id);
   }
 
-  /** Reads the tool again. Rejects if it changes meanwhile, since the reading could be mixed. */
+  /** Reads the tool again, since it may have changed after the last status poll. */
   async backUpTool(toolSerial: string, name: string): Promise<NamedBackup> {
-    const { connectionService } = this.context;
-    const tool = await connectionService.refreshTool(toolSerial);
-    await assertToolUnchanged(connectionService.getClient(toolSerial), tool);
+    const tool = await this.context.connectionService.refreshTool(toolSerial);
     return this.saveNewBackup(getBackupContent(tool, Date.now()), name);
   }
 

@@ -1,7 +1,9 @@
+import { getErrorCode } from '@/domain/appError';
+import type { AuditDetail } from '@/domain/audit';
 import { getToolConfiguration, type ToolState } from '@/domain/tool';
+import { readUnchangedRevision } from '@/services/readUnchangedRevision';
 import type { ServiceContext } from '@/services/ServiceContext';
 
-import { assertToolUnchanged } from './assertToolUnchanged';
 import type { BackupService } from './BackupService';
 
 export class FactoryResetService {
@@ -15,16 +17,21 @@ export class FactoryResetService {
    * unless that backup has been stored.
    */
   async resetTool(tool: ToolState, backupName: string | null): Promise<void> {
+    const { toolWriteService } = this.context;
+    const toolSerial = tool.info.serial;
+    const detail: AuditDetail = { kind: 'reset', previous: getToolConfiguration(tool) };
     if (backupName !== null) {
-      await this.backupService.backUpTool(tool.info.serial, backupName);
+      await this.backupService.backUpTool(toolSerial, backupName).catch(async (error: unknown) => {
+        await toolWriteService.recordRefusal({ toolSerial, detail }, getErrorCode(error));
+        throw error;
+      });
     }
-    await this.context.toolWriteService.runAuditedWrite({
-      toolSerial: tool.info.serial,
-      detail: { kind: 'reset', previous: getToolConfiguration(tool) },
+    await toolWriteService.runAuditedWrite({
+      toolSerial,
+      detail,
       async send(client) {
-        // The command carries no revision, and would erase a change that no record holds.
-        await assertToolUnchanged(client, tool);
-        await client.sendWrite('factory_reset', {});
+        const revision = await readUnchangedRevision(client, tool, getToolConfiguration);
+        await client.sendWrite('factory_reset', {}, revision);
       },
     });
   }
