@@ -24,8 +24,10 @@ interface PsetEditorOptions {
 export interface PsetEditorState extends Pick<EditorEnvironment, 'ranges' | 'updateForm'> {
   form: PsetForm;
   evaluation: FormEvaluation;
-  storedPset: Pset | null;
+  /** True if the form differs from the stored Pset. */
   isEdited: boolean;
+  /** True if the stored Pset has changed since the edits began. */
+  isOutdated: boolean;
   /** True if the edits began before this editor was opened. */
   isRestored: boolean;
   submitCount: number;
@@ -49,10 +51,11 @@ export function usePsetEditor(options: PsetEditorOptions): PsetEditorState {
   );
   const [form, setForm] = useState(draft ?? createUneditedForm);
   const [submitCount, setSubmitCount] = useState(0);
+  const [previousStoredPset, setPreviousStoredPset] = useState(storedPset);
 
   const evaluation = useMemo(() => evaluateForm(form, ranges), [form, ranges]);
   const blankPset = useMemo(() => evaluateForm(blankForm, ranges).pset, [blankForm, ranges]);
-  const isEdited = hasEdits(evaluation, form.basePset ?? blankPset);
+  const isEdited = hasEdits(evaluation, storedPset ?? blankPset);
 
   function createUneditedForm(): PsetForm {
     return storedPset ? createForm(storedPset) : blankForm;
@@ -65,9 +68,13 @@ export function usePsetEditor(options: PsetEditorOptions): PsetEditorState {
   }
 
   // The form follows a change of the stored Pset whenever that loses nothing, as after a write.
-  const isOutdated = !isEqual(form.basePset, storedPset);
-  if (isOutdated && (!isEdited || isEqual(evaluation.pset, storedPset))) {
-    resetForm();
+  // A keystroke must never reset it, or the next key would extend text that the user did not type.
+  if (!isEqual(storedPset, previousStoredPset)) {
+    setPreviousStoredPset(storedPset);
+    const wasEdited = hasEdits(evaluation, previousStoredPset ?? blankPset);
+    if (!wasEdited || !isEdited) {
+      resetForm();
+    }
   }
 
   useEffect(() => {
@@ -82,8 +89,8 @@ export function usePsetEditor(options: PsetEditorOptions): PsetEditorState {
     form,
     evaluation,
     ranges,
-    storedPset,
     isEdited,
+    isOutdated: isEdited && !isEqual(form.basePset, storedPset),
     isRestored: draft !== undefined && isEdited,
     submitCount,
     updateForm: setForm,

@@ -12,7 +12,7 @@ import {
   type PsetForm,
 } from '@/domain/psetForm/form';
 import type { Parameter } from '@/domain/psetParameters';
-import { TORQUE_UNITS } from '@/domain/units';
+import { convertFromNm, TORQUE_FRACTION_DIGITS, TORQUE_UNITS } from '@/domain/units';
 import {
   ANGLE_MONITOR_PSET,
   CT_18P_RANGES,
@@ -118,6 +118,18 @@ describe('units', () => {
       },
     );
     fc.assert(property, { seed: 1, numRuns: 200 });
+  });
+
+  test('a typed torque reads the same once it is stored, whatever the Pset held', () => {
+    const property = fc.property(anyTorque, anyTorque, anyUnit, (torqueMax, target, units) => {
+      const text = target.toFixed(TORQUE_FRACTION_DIGITS[units]);
+      const form = createForm({ ...TORQUE_CONTROL_PSET, torqueMax, units });
+
+      const { torqueTarget } = typeText(form, 'torqueTarget', text).entries;
+
+      expect(convertFromNm(torqueTarget!.value!, units)).toBe(Number(text));
+    });
+    fc.assert(property, { seed: 1, numRuns: 1000 });
   });
 
   test('the tool maximum as displayed in ft·lb is the tool maximum', () => {

@@ -67,6 +67,31 @@ test('says that the slot changed since the draft began', async () => {
   expect(screen.getByText('This slot has changed since you began editing')).toBeVisible();
 });
 
+test.each([
+  ['the draft began with', '8'],
+  ['the slot holds now', '7,5'],
+])('keeps half-typed text that equals the target which %s', async (_, text) => {
+  const { tool } = await renderEditedSlot();
+  tool.writePsetElsewhere(1, { ...TORQUE_CONTROL_PSET, torqueTarget: 7.5 });
+  await advanceTime(STATUS_POLL_DELAY_MS);
+
+  await fillField('Torque target', text);
+
+  expect(screen.getByLabelText('Torque target')).toHaveDisplayValue(text);
+});
+
+test('writes the earlier target if it is typed again after the slot changed', async () => {
+  const { tool } = await renderEditedSlot();
+  tool.writePsetElsewhere(1, { ...TORQUE_CONTROL_PSET, torqueTarget: 8.4 });
+  await advanceTime(STATUS_POLL_DELAY_MS);
+
+  await fillField('Torque target', '8');
+  await pressButton('Write');
+  await pressButton('Overwrite');
+
+  expect(tool.findPset(1)).toMatchObject({ torqueTarget: 8 });
+});
+
 test('an unedited form follows a change made elsewhere', async () => {
   const { tool } = await renderEditor(1);
 

@@ -1,4 +1,3 @@
-import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +19,7 @@ export function DraftNotice({ editor, location }: DraftNoticeProps): ReactElemen
   const { offerDiscard } = useEditorActions(editor);
   const action = { label: t('discardEdits'), onPress: offerDiscard };
 
-  if (!isEqual(editor.form.basePset, editor.storedPset)) {
+  if (editor.isOutdated) {
     const title = t(`outdated.${location}`);
     return <Banner tone="warning" title={title} message={t('outdated.message')} action={action} />;
   }
