@@ -10,16 +10,7 @@ export async function listVirtualPsets(executor: SqlExecutor): Promise<VirtualPs
   const rows = await executor.execute<VirtualPsetRow>(
     'SELECT * FROM virtual_psets ORDER BY updatedAt DESC, rowid DESC',
   );
-  return rows.map(parseVirtualPsetRow);
-}
-
-export async function findVirtualPset(
-  executor: SqlExecutor,
-  id: string,
-): Promise<VirtualPset | null> {
-  const sql = 'SELECT * FROM virtual_psets WHERE id = ?';
-  const [row] = await executor.execute<VirtualPsetRow>(sql, [id]);
-  return row ? parseVirtualPsetRow(row) : null;
+  return rows.map(row => ({ ...row, pset: JSON.parse(row.pset) }));
 }
 
 export function saveVirtualPset(executor: SqlExecutor, virtualPset: VirtualPset): Promise<void> {
@@ -29,8 +20,4 @@ export function saveVirtualPset(executor: SqlExecutor, virtualPset: VirtualPset)
 
 export async function deleteVirtualPset(executor: SqlExecutor, id: string): Promise<void> {
   await executor.execute('DELETE FROM virtual_psets WHERE id = ?', [id]);
-}
-
-function parseVirtualPsetRow(row: VirtualPsetRow): VirtualPset {
-  return { ...row, pset: JSON.parse(row.pset) };
 }

@@ -22,7 +22,7 @@ export function getVirtualDraftKey(target: VirtualPsetTarget): DraftKey {
 }
 
 /** The inverse of `getVirtualDraftKey`. */
-export function getVirtualDraftTarget({ itemId }: DraftKey): VirtualPsetTarget {
+export function getVirtualDraftTarget(itemId: string): VirtualPsetTarget {
   return itemId.startsWith(NEW_ITEM_PREFIX)
     ? { targetModel: itemId.slice(NEW_ITEM_PREFIX.length) }
     : { virtualPsetId: itemId };

@@ -12,12 +12,3 @@ export function useVirtualPsets(): UseQueryResult<VirtualPset[]> {
     queryFn: () => virtualPsetService.listVirtualPsets(),
   });
 }
-
-/** The data is null if no virtual Pset has this `id`. */
-export function useVirtualPset(id: string): UseQueryResult<VirtualPset | null> {
-  const { virtualPsetService } = useServices();
-  return useQuery({
-    queryKey: ['virtualPsets', id],
-    queryFn: () => virtualPsetService.findVirtualPset(id),
-  });
-}

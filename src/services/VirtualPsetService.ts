@@ -2,7 +2,6 @@ import { v4 as createUuid } from 'uuid';
 
 import {
   deleteVirtualPset,
-  findVirtualPset,
   listVirtualPsets,
   saveVirtualPset,
 } from '@/database/virtualPsetRepository';
@@ -23,22 +22,14 @@ export class VirtualPsetService {
     return listVirtualPsets(this.context.database);
   }
 
-  findVirtualPset(id: string): Promise<VirtualPset | null> {
-    return findVirtualPset(this.context.database, id);
-  }
-
-  async saveVirtualPset(input: VirtualPsetInput): Promise<VirtualPset> {
-    const { id = createUuid(), targetModel, pset } = input;
-    const virtualPset = { id, targetModel, pset, updatedAt: Date.now() };
+  /** Numbers a name that the model already has, since the user picks a Pset by its name. */
+  async saveVirtualPset({ id = createUuid(), ...input }: VirtualPsetInput): Promise<VirtualPset> {
+    const library = await this.listVirtualPsets();
+    const assignUniqueName = createNameAssigner(library.filter(other => other.id !== id));
+    const virtualPset = { ...assignUniqueName(input), id, updatedAt: Date.now() };
     await saveVirtualPset(this.context.database, virtualPset);
     this.context.events.emit('recordsChanged', 'virtualPsets');
     return virtualPset;
-  }
-
-  /** Saves a new virtual Pset, numbering its name if the model already has one of that name. */
-  async saveCopy(original: VirtualPsetInput): Promise<VirtualPset> {
-    const assignUniqueName = createNameAssigner(await this.listVirtualPsets());
-    return this.saveVirtualPset(assignUniqueName(original));
   }
 
   async deleteVirtualPset(id: string): Promise<void> {

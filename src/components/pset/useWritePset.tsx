@@ -51,9 +51,9 @@ export function useWritePset(torqueUnit?: TorqueUnit): WritePset {
   }
 
   /** A tool with no active Pset, such as a factory-fresh one, refuses to run. */
-  async function offerActivation(slot: number): Promise<void> {
+  async function offerActivation(toolSerial: string, slot: number): Promise<void> {
     const { tool } = connectionService.store.getState();
-    if (!tool || tool.status.activeSlot !== null) {
+    if (tool?.info.serial !== toolSerial || tool.status.activeSlot !== null) {
       return;
     }
     const isConfirmed = await confirmAction({
@@ -76,7 +76,7 @@ export function useWritePset(torqueUnit?: TorqueUnit): WritePset {
     await psetService.writePset(tool, slot, pset);
     showToast(t('written', { slot }));
     // The Pset is on the tool whether or not it can be activated.
-    await offerActivation(slot).catch(showError);
+    await offerActivation(tool.info.serial, slot).catch(showError);
     return true;
   };
 }

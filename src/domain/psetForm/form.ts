@@ -89,17 +89,12 @@ export function enterText(
   text: string,
   ranges: ToolRanges,
 ): PsetForm {
+  const input = { text, unit: form.settings.units };
+  const baseValues = [form.basePset ?? {}, ...getSteps(form.basePset).map(getStepValues)];
+
   function addEntry(entries: FieldEntries): FieldEntries {
-    const knownTorquesNm = [
-      ranges.torqueMaxNm,
-      ranges.torqueMinNm,
-      ...[
-        form.basePset ?? {},
-        ...getSteps(form.basePset).map(getStepValues),
-        getEntryValues(entries),
-      ].flatMap(listTorques),
-    ];
-    const input = { text, unit: form.settings.units };
+    const psetTorquesNm = [...baseValues, getEntryValues(entries)].flatMap(listTorques);
+    const knownTorquesNm = [ranges.torqueMaxNm, ranges.torqueMinNm, ...psetTorquesNm];
     return { ...entries, [field]: parseEntry(field, input, knownTorquesNm) };
   }
 
@@ -112,13 +107,10 @@ export function enterText(
   return { ...form, steps };
 }
 
-export function getNextStepId(steps: { id: number }[]): number {
-  return Math.max(0, ...steps.map(step => step.id)) + 1;
-}
-
 export function addStep(form: PsetForm, type: StepType, ranges: ToolRanges): PsetForm {
   const entries = createEntries(suggestStepTarget(type, form.steps.map(getEnteredValues), ranges));
-  return { ...form, steps: [...form.steps, { id: getNextStepId(form.steps), type, entries }] };
+  const id = Math.max(0, ...form.steps.map(step => step.id)) + 1;
+  return { ...form, steps: [...form.steps, { id, type, entries }] };
 }
 
 export function moveStep(form: PsetForm, stepId: number, toIndex: number): PsetForm {

@@ -8,10 +8,12 @@ import type { ToolState } from '@/domain/tool';
 import { useServices } from '@/hooks/useServices';
 
 type CommandName = 'loadPset' | 'sharePset' | 'renamePset' | 'duplicatePset' | 'deletePset';
-type VirtualPsetCommands = Record<CommandName, (virtualPset: VirtualPset) => Promise<void>>;
+export type VirtualPsetCommand = (virtualPset: VirtualPset) => Promise<void>;
 
 /** What the menu of a virtual Pset does. `tool` is the reading that the user saw. */
-export function useVirtualPsetCommands(tool: ToolState | null): VirtualPsetCommands {
+export function useVirtualPsetCommands(
+  tool: ToolState | null,
+): Record<CommandName, VirtualPsetCommand> {
   const { t } = useTranslation(['library', 'psets', 'common']);
   const { virtualPsetService, sharedFileService } = useServices();
   const { confirmAction, promptText, showToast } = useOverlay();
@@ -26,7 +28,8 @@ export function useVirtualPsetCommands(tool: ToolState | null): VirtualPsetComma
 
     sharePset: virtualPset => sharedFileService.sharePsets([virtualPset]),
 
-    async renamePset({ id, targetModel, pset }) {
+    async renamePset(virtualPset) {
+      const { pset } = virtualPset;
       const name = await promptText({
         title: t('rename.title', { name: pset.name }),
         label: t('psets:fields.name'),
@@ -35,13 +38,14 @@ export function useVirtualPsetCommands(tool: ToolState | null): VirtualPsetComma
         confirmLabel: t('common:rename'),
       });
       if (name !== undefined) {
-        await virtualPsetService.saveVirtualPset({ id, targetModel, pset: { ...pset, name } });
-        showToast(t('rename.done', { name }));
+        const renamed = { ...virtualPset, pset: { ...pset, name } };
+        const saved = await virtualPsetService.saveVirtualPset(renamed);
+        showToast(t('rename.done', { name: saved.pset.name }));
       }
     },
 
-    async duplicatePset(virtualPset) {
-      const copy = await virtualPsetService.saveCopy(virtualPset);
+    async duplicatePset({ targetModel, pset }) {
+      const copy = await virtualPsetService.saveVirtualPset({ targetModel, pset });
       showToast(t('duplicated', { name: copy.pset.name }));
     },
 

@@ -4,17 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { type MenuItem, useOverlay } from '@/components/overlay/useOverlay';
 import type { VirtualPset } from '@/domain/pset';
 import { getToolName } from '@/domain/tool';
-import { useKeyedAction } from '@/hooks/useKeyedAction';
+import { useAction } from '@/hooks/useAction';
 import type { LibraryNavigation } from '@/navigation/routes';
 import { useToolIfConnected } from '@/stores/useConnectionStore';
 
-import { useVirtualPsetCommands } from './useVirtualPsetCommands';
+import { useVirtualPsetCommands, type VirtualPsetCommand } from './useVirtualPsetCommands';
 
 export interface VirtualPsetMenu {
   openEditor(virtualPset: VirtualPset): void;
   openMenu(virtualPset: VirtualPset): void;
   /** The virtual Pset whose command is running. */
-  busyId: string | null;
+  busyId?: string;
+}
+
+interface CommandRequest {
+  command: VirtualPsetCommand;
+  virtualPset: VirtualPset;
 }
 
 export function useVirtualPsetMenu(): VirtualPsetMenu {
@@ -23,7 +28,7 @@ export function useVirtualPsetMenu(): VirtualPsetMenu {
   const { showMenu } = useOverlay();
   const tool = useToolIfConnected();
   const commands = useVirtualPsetCommands(tool);
-  const { runForKey, busyKey } = useKeyedAction<string>();
+  const action = useAction(({ command, virtualPset }: CommandRequest) => command(virtualPset));
 
   function openEditor({ id }: VirtualPset): void {
     navigation.navigate('VirtualPsetEditor', { virtualPsetId: id });
@@ -31,7 +36,7 @@ export function useVirtualPsetMenu(): VirtualPsetMenu {
 
   function createItems(virtualPset: VirtualPset): MenuItem[] {
     const runCommand = (name: keyof typeof commands): void =>
-      runForKey(virtualPset.id, () => commands[name](virtualPset));
+      action.run({ command: commands[name], virtualPset });
     return [
       {
         label: t('menu.load'),
@@ -68,5 +73,5 @@ export function useVirtualPsetMenu(): VirtualPsetMenu {
     void showMenu({ title: pset.name, subtitle: targetModel, items: createItems(virtualPset) });
   }
 
-  return { openEditor, openMenu, busyId: busyKey };
+  return { openEditor, openMenu, busyId: action.pendingInput?.virtualPset.id };
 }

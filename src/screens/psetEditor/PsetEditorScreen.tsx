@@ -43,8 +43,9 @@ function SlotEditor({ slot }: { slot: number }): ReactElement {
   const saveAsVirtual = useAction(async () => {
     const pset = editor.submitForm();
     if (pset) {
-      await virtualPsetService.saveVirtualPset({ targetModel: tool.info.model, pset });
-      showToast(t('saved', { name: pset.name }));
+      const targetModel = tool.info.model;
+      const saved = await virtualPsetService.saveVirtualPset({ targetModel, pset });
+      showToast(t('psets:saved', { name: saved.pset.name }));
     }
   });
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { QueryContent } from '@/components/common/QueryContent';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -14,7 +13,7 @@ import { getVirtualDraftKey } from '@/domain/psetDraft';
 import { findToolModel, type ToolRanges } from '@/domain/toolModel';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
-import { useVirtualPset } from '@/hooks/useVirtualPsets';
+import { useVirtualPsets } from '@/hooks/useVirtualPsets';
 import type { LibraryScreenProps } from '@/navigation/routes';
 import { useToolIfConnected } from '@/stores/useConnectionStore';
 
@@ -31,30 +30,24 @@ export function VirtualPsetEditorScreen({
   route: { params },
 }: LibraryScreenProps<'VirtualPsetEditor'>): ReactElement {
   return 'virtualPsetId' in params ? (
-    <SavedPsetLoader key={params.virtualPsetId} virtualPsetId={params.virtualPsetId} />
+    <SavedPsetResolver key={params.virtualPsetId} virtualPsetId={params.virtualPsetId} />
   ) : (
     <RangeResolver key={params.targetModel} targetModel={params.targetModel} />
   );
 }
 
-function SavedPsetLoader({ virtualPsetId }: { virtualPsetId: string }): ReactElement {
+/** Opens only from the Library, whose list is loaded. On a tablet, that list can delete the Pset. */
+function SavedPsetResolver({ virtualPsetId }: { virtualPsetId: string }): ReactElement {
   const { t } = useTranslation('psetEditor');
-  const query = useVirtualPset(virtualPsetId);
-  if (query.data) {
-    return <RangeResolver targetModel={query.data.targetModel} virtualPset={query.data} />;
-  }
-  return (
-    <UnavailableEditor>
-      <QueryContent query={query}>
-        {() => (
-          <EmptyState
-            icon="file-question-outline"
-            title={t('deleted.title')}
-            message={t('deleted.message')}
-          />
-        )}
-      </QueryContent>
-    </UnavailableEditor>
+  const virtualPset = useVirtualPsets().data?.find(({ id }) => id === virtualPsetId);
+  return virtualPset ? (
+    <RangeResolver targetModel={virtualPset.targetModel} virtualPset={virtualPset} />
+  ) : (
+    <UnavailableEditor
+      icon="file-question-outline"
+      title={t('deleted.title')}
+      message={t('deleted.message')}
+    />
   );
 }
 
@@ -64,17 +57,14 @@ function RangeResolver(editorProps: VirtualEditorProps): ReactElement {
   const model = editorProps.targetModel;
   const toolInfo = useToolIfConnected()?.info;
   const ranges = (toolInfo?.model === model ? toolInfo : findToolModel(model))?.ranges;
-  if (ranges) {
-    return <VirtualEditor {...editorProps} ranges={ranges} />;
-  }
-  return (
-    <UnavailableEditor>
-      <EmptyState
-        icon="usb"
-        title={t('unknownModel.title', { model })}
-        message={t('unknownModel.message')}
-      />
-    </UnavailableEditor>
+  return ranges ? (
+    <VirtualEditor {...editorProps} ranges={ranges} />
+  ) : (
+    <UnavailableEditor
+      icon="usb"
+      title={t('unknownModel.title', { model })}
+      message={t('unknownModel.message')}
+    />
   );
 }
 
@@ -83,7 +73,7 @@ function VirtualEditor({
   virtualPset,
   ranges,
 }: VirtualEditorProps & { ranges: ToolRanges }): ReactElement {
-  const { t } = useTranslation(['psetEditor', 'common']);
+  const { t } = useTranslation(['psetEditor', 'psets', 'common']);
   const navigation = useNavigation();
   const { draftService, virtualPsetService } = useServices();
   const { showToast } = useOverlay();
@@ -99,10 +89,12 @@ function VirtualEditor({
   const save = useAction(async () => {
     const pset = editor.submitForm();
     if (pset) {
-      await virtualPsetService.saveVirtualPset({ id, targetModel, pset });
+      const saved = await virtualPsetService.saveVirtualPset({ id, targetModel, pset });
       draftService.discardDraft(draftKey);
-      showToast(t('saved', { name: pset.name }));
-      navigation.goBack();
+      showToast(t('psets:saved', { name: saved.pset.name }));
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }
   });
 
@@ -118,11 +110,13 @@ function VirtualEditor({
   );
 }
 
-function UnavailableEditor({ children }: { children: ReactNode }): ReactElement {
+function UnavailableEditor(emptyStateProps: ComponentProps<typeof EmptyState>): ReactElement {
   const { t } = useTranslation('psetEditor');
   return (
     <Screen header={<ScreenHeader title={t('virtualTitle')} />}>
-      <ScreenScrollView>{children}</ScreenScrollView>
+      <ScreenScrollView>
+        <EmptyState {...emptyStateProps} />
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { VirtualPsetRow } from '@/components/library/VirtualPsetRow';
 import { createVirtualPsetSearch } from '@/domain/library/librarySearch';
 import type { VirtualPset } from '@/domain/pset';
 import { getToolName } from '@/domain/tool';
-import { useKeyedAction } from '@/hooks/useKeyedAction';
+import { useAction } from '@/hooks/useAction';
 import { useVirtualPsets } from '@/hooks/useVirtualPsets';
 import type { ToolScreenProps } from '@/navigation/routes';
 import { useConnectedTool } from '@/stores/useConnectionStore';
@@ -31,16 +31,15 @@ export function LoadFromLibraryScreen({
   const query = useVirtualPsets();
   const loadVirtualPset = useLoadVirtualPset();
   const [searchText, setSearchText] = useState('');
-  const { runForKey, busyKey } = useKeyedAction<string>();
   const search = useMemo(() => createVirtualPsetSearch(query.data ?? []), [query.data]);
   const matches = search(searchText);
   const hasVirtualPsets = !!query.data?.length;
 
-  async function loadIntoSlot(virtualPset: VirtualPset): Promise<void> {
+  const load = useAction(async (virtualPset: VirtualPset) => {
     if ((await loadVirtualPset(tool, virtualPset, slot)) && navigation.isFocused()) {
       navigation.goBack();
     }
-  }
+  });
 
   const emptyState = hasVirtualPsets ? (
     <NoMatches onShowAll={() => setSearchText('')} />
@@ -78,8 +77,8 @@ export function LoadFromLibraryScreen({
           <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
             <VirtualPsetRow
               virtualPset={item}
-              isBusy={item.id === busyKey}
-              onPress={() => runForKey(item.id, () => loadIntoSlot(item))}
+              isBusy={item.id === load.pendingInput?.id}
+              onPress={() => load.run(item)}
             />
           </ListCardItem>
         )}

@@ -10,13 +10,10 @@ import { useServices } from '@/hooks/useServices';
 import { SlotSummary } from './components/SlotRow';
 
 type SlotCommandName = 'setActive' | 'saveToLibrary' | 'copyToSlot' | 'clearSlot';
-type SlotCommands = Record<
-  SlotCommandName,
-  (source: SlottedPset, tool: ToolState) => Promise<void>
->;
+export type SlotCommand = (source: SlottedPset) => Promise<void>;
 
 /** What the menu of a used slot does. `tool` is the reading that the user saw. */
-export function useSlotCommands(): SlotCommands {
+export function useSlotCommands(tool: ToolState): Record<SlotCommandName, SlotCommand> {
   const { t } = useTranslation(['psetList', 'psets']);
   const { psetService, virtualPsetService } = useServices();
   const { confirmAction, showToast } = useOverlay();
@@ -24,7 +21,7 @@ export function useSlotCommands(): SlotCommands {
   const writePset = useWritePset();
 
   return {
-    async setActive({ slot, pset }, tool) {
+    async setActive({ slot, pset }) {
       const isConfirmed = await confirmAction({
         title: t('psets:activation.title', { slot }),
         subtitle: t('activate.subtitle', { name: pset.name, toolName: getToolName(tool) }),
@@ -37,19 +34,20 @@ export function useSlotCommands(): SlotCommands {
       }
     },
 
-    async saveToLibrary({ pset }, tool) {
-      const copy = await virtualPsetService.saveCopy({ targetModel: tool.info.model, pset });
-      showToast(t('saved', { name: copy.pset.name }));
+    async saveToLibrary({ pset }) {
+      const targetModel = tool.info.model;
+      const saved = await virtualPsetService.saveVirtualPset({ targetModel, pset });
+      showToast(t('psets:saved', { name: saved.pset.name }));
     },
 
-    async copyToSlot({ slot, pset }, tool) {
+    async copyToSlot({ slot, pset }) {
       const targetSlot = await selectSlot(tool, t('copyTitle', { name: pset.name }), slot);
       if (targetSlot !== undefined) {
         await writePset(tool, targetSlot, pset);
       }
     },
 
-    async clearSlot({ slot, pset }, tool) {
+    async clearSlot({ slot, pset }) {
       const isConfirmed = await confirmAction({
         title: t('clear.title', { slot }),
         subtitle: t('clear.subtitle', { name: pset.name, toolName: getToolName(tool) }),

@@ -4,26 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { type MenuItem, useOverlay } from '@/components/overlay/useOverlay';
 import type { SlottedPset } from '@/domain/pset';
 import { findToolPset, type ToolState } from '@/domain/tool';
-import { useKeyedAction } from '@/hooks/useKeyedAction';
+import { useAction } from '@/hooks/useAction';
 import type { ToolNavigation } from '@/navigation/routes';
 
-import { useSlotCommands } from './useSlotCommands';
+import { type SlotCommand, useSlotCommands } from './useSlotCommands';
 
 interface SlotMenu {
   openMenu(slot: number): void;
   /** The slot whose command is running. */
-  busySlot: number | null;
+  busySlot?: number;
+}
+
+interface CommandRequest {
+  command: SlotCommand;
+  source: SlottedPset;
 }
 
 export function useSlotMenu(tool: ToolState): SlotMenu {
   const { t } = useTranslation(['psetList', 'psets']);
   const navigation = useNavigation<ToolNavigation>();
   const { showMenu } = useOverlay();
-  const commands = useSlotCommands();
-  const { runForKey, busyKey } = useKeyedAction<number>();
+  const commands = useSlotCommands(tool);
+  const action = useAction(({ command, source }: CommandRequest) => command(source));
 
   function runCommand(name: keyof typeof commands, source: SlottedPset): void {
-    runForKey(source.slot, () => commands[name](source, tool));
+    action.run({ command: commands[name], source });
   }
 
   function createLoadItem(slot: number): MenuItem {
@@ -87,5 +92,5 @@ export function useSlotMenu(tool: ToolState): SlotMenu {
     });
   }
 
-  return { openMenu, busySlot: busyKey };
+  return { openMenu, busySlot: action.pendingInput?.source.slot };
 }

@@ -22,11 +22,18 @@ test('Assembly mode says that a hidden value is custom', async () => {
   expect(screen.getByText('1 hidden value is custom')).toBeVisible();
 });
 
-test('Assembly mode reveals an invalid hidden field, and keeps it while it is corrected', async () => {
+test('Assembly mode reveals an invalid hidden field', async () => {
   await renderEditor(1);
 
   await fillField('Torque target', '4');
+
   expect(screen.getByText('Must be below the final target of 4.0 N·m.')).toBeVisible();
+});
+
+test('a revealed field stays visible once it is corrected', async () => {
+  await renderEditor(1);
+  await fillField('Torque target', '4');
+
   await fillField('Threshold torque', '2');
 
   expect(screen.getByLabelText('Threshold torque')).toHaveDisplayValue('2');
@@ -42,13 +49,20 @@ test('words an error in the Pset’s units', async () => {
   expect(screen.getByText('Can’t be above the tool maximum of 13.28 ft·lb.')).toBeVisible();
 });
 
-test('warns of a target below the rated minimum, and still writes it', async () => {
-  const { tool } = await renderEditor(6);
+test('warns of a target below the rated minimum', async () => {
+  await renderEditor(6);
 
   await fillField('Torque target', '2');
-  await pressButton('Write');
 
   expect(screen.getByText(/^Below 3.6 N·m, the tool’s rated minimum/)).toBeVisible();
+});
+
+test('a warning does not block Write', async () => {
+  const { tool } = await renderEditor(6);
+  await fillField('Torque target', '2');
+
+  await pressButton('Write');
+
   expect(tool.findPset(6)).toMatchObject({ torqueTarget: 2 });
 });
 
@@ -72,6 +86,13 @@ test('the prevailing drawing follows the window', async () => {
 });
 
 describe('multi-step', () => {
+  async function renderClosedStepWithError() {
+    await renderEditor(5);
+    await pressButton(/^2 · Delay/);
+    await fillField('Step 2 · Delay', '10001');
+    await pressButton(/^3 · Angle/);
+  }
+
   test('refuses to write fewer than two steps', async () => {
     await renderEditor(6);
     await chooseStrategy(/^Multi-step/);
@@ -110,12 +131,27 @@ describe('multi-step', () => {
     expect(screen.getByRole('img', { name: /: 6.0 N·m; 90°/ })).toBeVisible();
   });
 
-  test('keeps a step with an error open while another is selected', async () => {
+  test('keeps a moved step open after it is written', async () => {
     await renderEditor(5);
     await pressButton(/^2 · Delay/);
-    await fillField('Step 2 · Delay', '10001');
+    await pressButton('Move up step 2');
 
-    await pressButton(/^3 · Angle/);
+    await pressButton('Write');
+    await pressButton('Overwrite');
+
+    expect(screen.getByLabelText('Step 1 · Delay')).toBeVisible();
+  });
+
+  test('marks a closed step that has an error', async () => {
+    await renderClosedStepWithError();
+
+    expect(screen.getByRole('img', { name: 'Has an error' })).toBeVisible();
+  });
+
+  test('Write opens a closed step at its error', async () => {
+    await renderClosedStepWithError();
+
+    await pressButton('Write');
 
     expect(screen.getByText('Can’t be above 10,000 ms.')).toBeVisible();
   });

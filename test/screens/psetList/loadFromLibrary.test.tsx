@@ -14,12 +14,19 @@ async function openLoadScreen(slot: number, library: SharedPset[], tool = create
   return tool;
 }
 
-test('writes the chosen virtual Pset and returns to the list', async () => {
+test('writes the chosen virtual Pset', async () => {
   const tool = await openLoadScreen(6, [REVISED_HINGE]);
 
   await pressButton('Hinge M8');
 
   expect(tool.findPset(6)).toEqual(REVISED_HINGE.pset);
+});
+
+test('returns to the Pset List after the write', async () => {
+  await openLoadScreen(6, [REVISED_HINGE]);
+
+  await pressButton('Hinge M8');
+
   expect(screen.getByText('8 of 32 slots used')).toBeVisible();
 });
 

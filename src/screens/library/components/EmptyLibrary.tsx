@@ -21,7 +21,9 @@ export function EmptyLibrary({ filter, importFile }: EmptyLibraryProps): ReactEl
       title={t(`empty.${filter}.title`)}
       message={t(`empty.${filter}.message`)}
     >
-      <Button icon="plus" label={t('empty.create')} onPress={createVirtualPset} />
+      {filter !== 'backups' && (
+        <Button icon="plus" label={t('empty.create')} onPress={createVirtualPset} />
+      )}
       <Button
         variant="secondary"
         icon="tray-arrow-down"

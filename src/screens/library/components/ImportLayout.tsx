@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import type { DuplicateResolution } from '@/domain/library/sharedFile';
-import { useKeyedAction } from '@/hooks/useKeyedAction';
+import { useAction } from '@/hooks/useAction';
 
 interface ImportLayoutProps {
   fileName: string | null;
@@ -30,17 +30,14 @@ export function ImportLayout({
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const { showToast } = useOverlay();
-  const { runForKey, busyKey } = useKeyedAction<DuplicateResolution>();
 
-  function startImport(resolution: DuplicateResolution): void {
-    runForKey(resolution, async () => {
-      await onImport(resolution);
-      showToast(successMessage);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
-    });
-  }
+  const importAction = useAction(async (resolution: DuplicateResolution) => {
+    await onImport(resolution);
+    showToast(successMessage);
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
 
   const actionBar = (
     <ActionBar>
@@ -48,15 +45,15 @@ export function ImportLayout({
         <Button
           variant="secondary"
           label={t('import.replace')}
-          isBusy={busyKey === 'replace'}
-          onPress={() => startImport('replace')}
+          isBusy={importAction.pendingInput === 'replace'}
+          onPress={() => importAction.run('replace')}
         />
       )}
       <Button
         icon={hasDuplicates ? undefined : 'tray-arrow-down'}
         label={t(hasDuplicates ? 'import.keepBoth' : 'import.confirm')}
-        isBusy={busyKey === 'keep_both'}
-        onPress={() => startImport('keep_both')}
+        isBusy={importAction.pendingInput === 'keep_both'}
+        onPress={() => importAction.run('keep_both')}
       />
     </ActionBar>
   );

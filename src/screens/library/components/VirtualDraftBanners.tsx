@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { DraftBanner } from '@/components/pset/DraftBanner';
 import { getVirtualDraftTarget, type VirtualPsetTarget } from '@/domain/psetDraft';
+import { useDraftItemIds } from '@/hooks/useDraftItemIds';
 import { useVirtualPsets } from '@/hooks/useVirtualPsets';
 import type { LibraryNavigation } from '@/navigation/routes';
-import { useDraftStore } from '@/stores/useDraftStore';
 
 /** One banner for each virtual Pset that has unsaved edits, or was never saved. */
 export function VirtualDraftBanners(): ReactNode {
   const { t } = useTranslation('library');
   const navigation = useNavigation<LibraryNavigation>();
   const virtualPsets = useVirtualPsets().data;
-  const drafts = useDraftStore(state => state.drafts).filter(({ kind }) => kind === 'virtual_pset');
+  const itemIds = useDraftItemIds('virtual_pset');
 
   function getTitle(target: VirtualPsetTarget): string | undefined {
     if ('targetModel' in target) {
@@ -23,14 +23,12 @@ export function VirtualDraftBanners(): ReactNode {
     return virtualPset && t('drafts.edited', { name: virtualPset.pset.name });
   }
 
-  return drafts.map(draft => {
-    const target = getVirtualDraftTarget(draft);
+  return itemIds.map(itemId => {
+    const target = getVirtualDraftTarget(itemId);
     const title = getTitle(target);
     const openEditor = (): void => navigation.navigate('VirtualPsetEditor', target);
     return (
-      title !== undefined && (
-        <DraftBanner key={draft.itemId} title={title} onContinue={openEditor} />
-      )
+      title !== undefined && <DraftBanner key={itemId} title={title} onContinue={openEditor} />
     );
   });
 }

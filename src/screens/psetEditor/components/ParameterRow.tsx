@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { FieldMessage } from '@/components/form/FieldMessage';
@@ -8,12 +8,11 @@ import { FieldRow } from '@/components/form/FieldRow';
 import type { FieldState } from '@/domain/psetForm/fieldState';
 import { isTarget } from '@/domain/psetParameters';
 import { useDescribePsetIssue } from '@/hooks/useDescribePsetIssue';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { describeDecimalError } from '@/i18n/describeDecimalError';
 import { useEditorContext } from '@/screens/psetEditor/EditorContext';
 
 import { ParameterField } from './ParameterField';
-
-const MAX_FIELDS_PER_LINE = 3;
 
 interface ParameterRowProps {
   fields: FieldState[];
@@ -26,13 +25,14 @@ export function ParameterRow({ fields, onEdit }: ParameterRowProps): ReactElemen
   const { t: translateCommon } = useTranslation();
   const { units, isSubmitted } = useEditorContext();
   const { describeIssue } = useDescribePsetIssue(units);
+  const isNarrowLayout = useIsNarrowLayout();
+  const { fontScale } = useWindowDimensions();
 
   // A new Pset's empty target gets a hint, and an error only on Write.
   const awaitsTarget =
     !isSubmitted && fields.some(state => isTarget(state.field) && !state.hasEntry);
   const hasSeveralErrors = fields.filter(describeError).length > 1;
-  const lines =
-    fields.length > MAX_FIELDS_PER_LINE ? [fields.slice(0, 2), fields.slice(2)] : [fields];
+  const lines = splitIntoLines(fields, isNarrowLayout || fontScale > 1 ? 2 : 3);
 
   function describeError({ error, field }: FieldState): string | undefined {
     if (!error || (awaitsTarget && isTarget(field))) {
@@ -77,6 +77,15 @@ export function ParameterRow({ fields, onEdit }: ParameterRowProps): ReactElemen
       )}
     </View>
   );
+}
+
+/** Keeps Min beside Max, by moving their target to the line above. */
+function splitIntoLines(fields: FieldState[], maxFieldsPerLine: number): FieldState[][] {
+  if (fields.length <= maxFieldsPerLine) {
+    return [fields];
+  }
+  const lastLine = fields.filter(({ field }) => !isTarget(field)).slice(-2);
+  return [fields.filter(field => !lastLine.includes(field)), lastLine];
 }
 
 const styles = StyleSheet.create({

@@ -11,17 +11,24 @@ interface StepActionsProps {
   stepId: number;
   index: number;
   isLast: boolean;
+  onSelect(index: number | null): void;
 }
 
 export const StepActions = memo(function StepActions({
   stepId,
   index,
   isLast,
+  onSelect,
 }: StepActionsProps): ReactElement {
   const { t } = useTranslation(['psetEditor', 'common']);
   const { updateForm } = useEditorContext();
   const { confirmAction } = useOverlay();
   const number = index + 1;
+
+  function moveToIndex(toIndex: number): void {
+    updateForm(form => moveStep(form, stepId, toIndex));
+    onSelect(toIndex);
+  }
 
   async function offerDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -31,6 +38,7 @@ export const StepActions = memo(function StepActions({
     });
     if (isConfirmed) {
       updateForm(form => deleteStep(form, stepId));
+      onSelect(null);
     }
   }
 
@@ -42,7 +50,7 @@ export const StepActions = memo(function StepActions({
         label={t('steps.moveUp')}
         accessibilityLabel={t('steps.moveUpLabel', { number })}
         isDisabled={index === 0}
-        onPress={() => updateForm(form => moveStep(form, stepId, index - 1))}
+        onPress={() => moveToIndex(index - 1)}
       />
       <Button
         variant="text"
@@ -50,7 +58,7 @@ export const StepActions = memo(function StepActions({
         label={t('steps.moveDown')}
         accessibilityLabel={t('steps.moveDownLabel', { number })}
         isDisabled={isLast}
-        onPress={() => updateForm(form => moveStep(form, stepId, index + 1))}
+        onPress={() => moveToIndex(index + 1)}
       />
       <Button
         variant="destructiveText"

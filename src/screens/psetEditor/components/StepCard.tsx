@@ -24,10 +24,13 @@ interface StepCardProps {
   index: number;
   isLast: boolean;
   isSelected: boolean;
-  onSelect(stepId: number | null): void;
+  onSelect(index: number | null): void;
 }
 
-/** A step's summary. Its fields are shown while it is selected or has an error. */
+/**
+ * A step's summary, and its fields while it is selected. An error expands it only after Write: a
+ * half-typed value in a later step would otherwise push the focused field behind the keyboard.
+ */
 export const StepCard = memo(function StepCard({
   step,
   index,
@@ -36,7 +39,7 @@ export const StepCard = memo(function StepCard({
   onSelect,
 }: StepCardProps): ReactElement {
   const { t } = useTranslation(['psetEditor', 'psets']);
-  const { units } = useEditorContext();
+  const { units, isSubmitted } = useEditorContext();
   const { formatValue, formatValueWithUnit, getUnit } = usePsetFormatters(units);
   const { describeIssue } = useDescribePsetIssue(units);
   const advancedFields = getSectionFields(step.fields, 'advanced');
@@ -44,7 +47,7 @@ export const StepCard = memo(function StepCard({
   const { id, type, values, fields, warning } = step;
   const { main, limits } = STEP_SUMMARIES[type];
 
-  const selectStep = useCallback(() => onSelect(id), [onSelect, id]);
+  const selectStep = useCallback(() => onSelect(index), [onSelect, index]);
   const handleAdvancedEdit = useCallback(() => {
     selectStep();
     keepVisible();
@@ -69,17 +72,13 @@ export const StepCard = memo(function StepCard({
       summary={formatSummary()}
       trailing={
         <>
-          {(warning !== undefined || fields.some(field => field.warning)) && (
-            <View accessible role="img" aria-label={t('steps.hasWarning')}>
-              <Icon name={NOTICE_ICONS.warning} size={18} color="warning" />
-            </View>
-          )}
+          <IssueIcon step={step} />
           <Measurement value={formatValue(main, values[main])} unit={getUnit(main) || undefined} />
         </>
       }
-      isExpanded={isSelected || hasError(fields)}
-      onToggle={() => onSelect(isSelected ? null : id)}
-      footer={<StepActions stepId={id} index={index} isLast={isLast} />}
+      isExpanded={isSelected || (isSubmitted && hasError(fields))}
+      onToggle={() => onSelect(isSelected ? null : index)}
+      footer={<StepActions stepId={id} index={index} isLast={isLast} onSelect={onSelect} />}
     >
       {listMainSections(fields).map(section => (
         <ParameterSection key={section.name} {...section} onEdit={selectStep} />
@@ -91,3 +90,17 @@ export const StepCard = memo(function StepCard({
     </ExpandableCard>
   );
 }, isEqual);
+
+function IssueIcon({ step: { fields, warning } }: { step: StepState }): ReactElement | null {
+  const { t } = useTranslation('psetEditor');
+  const isInvalid = hasError(fields);
+  if (!isInvalid && !warning && !fields.some(field => field.warning)) {
+    return null;
+  }
+  const tone = isInvalid ? 'nok' : 'warning';
+  return (
+    <View accessible role="img" aria-label={t(isInvalid ? 'steps.hasError' : 'steps.hasWarning')}>
+      <Icon name={NOTICE_ICONS[tone]} size={18} color={tone} />
+    </View>
+  );
+}

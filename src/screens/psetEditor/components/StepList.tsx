@@ -9,7 +9,7 @@ import { FieldMessage } from '@/components/form/FieldMessage';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { STEP_TYPES } from '@/domain/pset';
 import type { StepState } from '@/domain/psetForm/evaluateForm';
-import { addStep, getNextStepId } from '@/domain/psetForm/form';
+import { addStep } from '@/domain/psetForm/form';
 import { MAX_STEP_COUNT, MIN_STEP_COUNT, type PsetIssue } from '@/domain/psetValidation';
 import { useDescribePsetIssue } from '@/hooks/useDescribePsetIssue';
 import { useEditorContext } from '@/screens/psetEditor/EditorContext';
@@ -28,7 +28,7 @@ export function StepList({ steps, error }: StepListProps): ReactElement {
   const { ranges, isSubmitted, updateForm } = useEditorContext();
   const { selectOption } = useOverlay();
   const { describeIssue } = useDescribePsetIssue();
-  const [selectedStepId, setSelectedStepId] = useState<number | null>(null);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
   async function chooseNewStep(): Promise<void> {
     const type = await selectOption({
@@ -42,7 +42,7 @@ export function StepList({ steps, error }: StepListProps): ReactElement {
     });
     if (type) {
       updateForm(form => addStep(form, type, ranges));
-      setSelectedStepId(getNextStepId(steps));
+      setSelectedIndex(steps.length);
     }
   }
 
@@ -58,8 +58,8 @@ export function StepList({ steps, error }: StepListProps): ReactElement {
           step={step}
           index={index}
           isLast={index === steps.length - 1}
-          isSelected={step.id === selectedStepId}
-          onSelect={setSelectedStepId}
+          isSelected={index === selectedIndex}
+          onSelect={setSelectedIndex}
         />
       ))}
       {error && isSubmitted && <FieldMessage message={describeIssue(error)} />}
