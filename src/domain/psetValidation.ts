@@ -52,7 +52,8 @@ type PsetErrorCode =
   | 'final_step_type'
   | 'final_min_missing';
 
-type PsetWarningCode = 'below_rated_minimum' | 'leading_delay' | 'falling_target';
+type PsetWarningCode =
+  'below_rated_minimum' | 'leading_delay' | 'falling_target' | 'prevailing_after_seating';
 
 export interface PsetIssue {
   code: PsetErrorCode | PsetWarningCode | RuleCode;
@@ -192,8 +193,12 @@ function findStepWarnings(steps: Step[], ranges: ToolRanges): PsetIssue[] {
     if (step.type === 'delay' && stepIndex === 0) {
       warnings.push({ code: 'leading_delay', field: 'steps' });
     }
+    const earlierSteps = steps.slice(0, stepIndex).filter(other => other.type === 'torque');
+    // Prevailing torque is the drag before the head seats. After that, the torque only rises.
+    if (step.type === 'prevailing' && earlierSteps.some(other => other.target >= step.max)) {
+      warnings.push({ code: 'prevailing_after_seating', field: 'steps' });
+    }
     if (step.type === 'torque') {
-      const earlierSteps = steps.slice(0, stepIndex).filter(other => other.type === 'torque');
       const limit = earlierSteps.at(-1)?.target;
       if (limit !== undefined && step.target < limit) {
         warnings.push({ code: 'falling_target', field: 'torqueTarget', value: step.target, limit });

@@ -163,6 +163,17 @@ describe('multi-step', () => {
     });
   });
 
+  test('only warns of a prevailing step whose max an earlier step already reaches', () => {
+    expect(validateSteps(TORQUE, PREVAILING, ANGLE)).toEqual({
+      errors: [],
+      warnings: [{ code: 'prevailing_after_seating', field: 'steps', stepIndex: 1 }],
+    });
+  });
+
+  test('does not warn of a prevailing step whose max is above the earlier targets', () => {
+    expect(validateSteps(TORQUE, { ...PREVAILING, max: 9 }, ANGLE).warnings).toEqual([]);
+  });
+
   test('only warns of a falling torque target', () => {
     expect(validateSteps(TORQUE, DELAY, { ...TORQUE, target: 5.5 })).toMatchObject({
       errors: [],
