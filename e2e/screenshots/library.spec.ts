@@ -8,7 +8,13 @@ import {
   SEAL_PLATE,
 } from '@test/fixtures/library';
 
-import { importFile, pickImportFile, waitForToastToClose } from '../support/library';
+import {
+  failPsetQueries,
+  importFile,
+  pickImportFile,
+  stallPsetQueries,
+  waitForToastToClose,
+} from '../support/library';
 import type { PreviewApp } from '../support/PreviewApp';
 import { captureScreen, captureState } from '../support/screenshots';
 
@@ -30,21 +36,18 @@ async function openFilledLibrary(app: PreviewApp) {
   await waitForToastToClose(app);
 }
 
+async function previewHingeFile(app: PreviewApp) {
+  await pickImportFile(app, 'Hinge-M8_CT-18P_2027-01-09.json', writePsetFile([HINGE]));
+  await app.waitForText('1 virtual Pset');
+}
+
 captureScreen('library', openFilledLibrary);
 
 captureScreen('library-empty', app => openEmptyLibrary(app));
 
-captureState('library-loading', app =>
-  openEmptyLibrary(app, () => {
-    preview.platform.database.faults.stallingPattern = /virtual_psets/;
-  }),
-);
+captureState('library-loading', app => openEmptyLibrary(app, stallPsetQueries));
 
-captureState('library-error', app =>
-  openEmptyLibrary(app, () => {
-    preview.platform.database.faults.failingPattern = /virtual_psets/;
-  }),
-);
+captureState('library-error', app => openEmptyLibrary(app, failPsetQueries));
 
 captureState('library-choose-model', async app => {
   await openEmptyLibrary(app);
@@ -78,7 +81,7 @@ captureState('library-no-matches', async app => {
 
 captureScreen('import-pset', async app => {
   await openEmptyLibrary(app);
-  await pickImportFile(app, 'Hinge-M8_CT-18P_2027-01-09.json', writePsetFile([HINGE]));
+  await previewHingeFile(app);
   await app.waitForText('Add to Library');
 });
 
@@ -99,4 +102,27 @@ captureState('import-edited', async app => {
   await openEmptyLibrary(app);
   await pickImportFile(app, 'edited.json', PSET_FILE.replace('CT-18P', 'CT-08P'));
   await app.waitForText('The file was changed');
+});
+
+captureState('import-loading', async app => {
+  await openEmptyLibrary(app, stallPsetQueries);
+  await previewHingeFile(app);
+});
+
+captureState('import-error', async app => {
+  await openEmptyLibrary(app, failPsetQueries);
+  await previewHingeFile(app);
+});
+
+captureState('import-saving', async app => {
+  await openEmptyLibrary(app, () => {
+    preview.platform.database.faults.stallingPattern = /INTO virtual_psets/;
+  });
+  await previewHingeFile(app);
+  await app.pressButton('Add to Library');
+});
+
+captureState('import-saved', async app => {
+  await openEmptyLibrary(app);
+  await importFile(app, PSET_FILE);
 });

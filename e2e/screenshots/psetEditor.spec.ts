@@ -1,3 +1,8 @@
+import { writePsetFile } from '@/domain/library/sharedFile';
+import { HINGE } from '@test/fixtures/library';
+
+import { PHONE_VIEWPORT, TABLET_VIEWPORT } from '../support/browser';
+import { importFile } from '../support/library';
 import type { PreviewApp } from '../support/PreviewApp';
 import { addSteps, fillTorques, openSlotEditor } from '../support/psetEditor';
 import { captureScreen, captureState } from '../support/screenshots';
@@ -74,6 +79,36 @@ captureState('pset-editor-slot-changed', async app => {
   await app.getText('This slot has changed').scrollIntoViewIfNeeded();
 });
 
+captureState('pset-editor-step-issues', async app => {
+  await openSlotEditor(app, 5);
+  await app.pressButton(/^1 · Torque/);
+  await app.fillField('Step 1 · Torque max', '6');
+  await app.pressButton(/^2 · Delay/);
+  await app.fillField('Step 2 · Delay', '10001');
+  await app.pressButton(/^2 · Delay/);
+});
+
+captureState('pset-editor-suggestions', async app => {
+  await openSlotEditor(app, 1);
+  await app.fillField('Torque target', '10');
+  await app.pressButton('More actions');
+  await app.pressButton(/^Use suggested values/);
+});
+
+captureState('pset-editor-writing', async app => {
+  await openSlotEditor(app, 6);
+  await app.fillField('Torque target', '10');
+  await app.page.evaluate(() => preview.scenario.usb.faults.suppressReplies());
+  await app.pressButton('Write');
+});
+
+captureState('pset-editor-written', async app => {
+  await openSlotEditor(app, 6);
+  await app.fillField('Torque target', '10');
+  await app.pressButton('Write');
+  await app.waitForText('Pset 6 written and verified');
+});
+
 captureScreen('virtual-pset-editor', async app => {
   await app.openApp({ scenario: 'fresh-install' });
   await app.openTab('Library');
@@ -82,4 +117,28 @@ captureScreen('virtual-pset-editor', async app => {
   await app.pressButton(/^Strategy/);
   await app.selectRadio(/^Angle Control/);
   await app.fillField('Angle target', '90');
+});
+
+captureState('virtual-pset-editor-deleted', async app => {
+  await app.page.setViewportSize(TABLET_VIEWPORT);
+  await app.openApp({ scenario: 'fresh-install' });
+  await importFile(app, writePsetFile([HINGE]));
+  await app.pressButton(/^Hinge M8/);
+  await app.pressButton('Menu for Hinge M8');
+  await app.pressButton('Delete');
+  await app.waitForText('Delete Hinge M8?');
+  await app.pressButton('Delete');
+  await app.page.setViewportSize(PHONE_VIEWPORT);
+  await app.waitForText('No longer in the Library');
+});
+
+captureState('virtual-pset-editor-unknown-model', async app => {
+  await app.openApp({ scenario: 'fresh-install' });
+  // The simulator has no such model to save a Pset from, and an import refuses one.
+  await app.page.evaluate(
+    row => preview.platform.database.execute('INSERT INTO virtual_psets VALUES (?, ?, ?, ?)', row),
+    ['1', 'CT-25P', JSON.stringify(HINGE.pset), 0],
+  );
+  await app.openTab('Library');
+  await app.pressButton(/^Hinge M8/);
 });

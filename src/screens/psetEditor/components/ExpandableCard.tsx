@@ -5,6 +5,8 @@ import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { GAP, SCREEN_MARGIN } from '@/theme/metrics';
 
 interface ExpandableCardProps extends Pick<ComponentProps<typeof IconTile>, 'icon' | 'tone'> {
@@ -30,11 +32,13 @@ export function ExpandableCard({
   children,
   footer,
 }: ExpandableCardProps): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   return (
     <ListCard>
       <ListRow
         aria-expanded={isExpanded}
-        leading={<IconTile icon={icon} tone={tone} />}
+        leading={!isNarrowLayout && !isLargeText && <IconTile icon={icon} tone={tone} />}
         title={title}
         subtitle={summary}
         trailing={

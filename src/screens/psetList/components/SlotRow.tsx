@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { ListRow } from '@/components/common/ListRow';
-import { Spinner } from '@/components/common/Spinner';
 import { Tag } from '@/components/common/Tag';
-import { PsetTarget } from '@/components/pset/PsetTarget';
+import { PsetRow } from '@/components/pset/PsetRow';
 import { SlotBadge } from '@/components/pset/SlotBadge';
 import { findToolPset, type ToolState } from '@/domain/tool';
 import { RADII } from '@/theme/metrics';
@@ -23,28 +22,30 @@ interface SlotRowProps extends SlotProps {
   onOpenMenu?(): void;
 }
 
-export function SlotRow({ tool, slot, isBusy = false, ...handlers }: SlotRowProps): ReactElement {
+export function SlotRow({ tool, slot, isBusy, ...handlers }: SlotRowProps): ReactElement {
   const { t } = useTranslation(['psetList', 'psets']);
   const styles = useStyles();
   const pset = findToolPset(tool, slot)?.pset;
+  const rowProps = {
+    leading: <SlotBadge tool={tool} slot={slot} />,
+    menuName: t('psets:slotTitle', { slot }),
+    ...handlers,
+  };
+  if (!pset) {
+    return <ListRow title={t('emptySlot')} titleColor="secondaryText" {...rowProps} />;
+  }
   return (
-    <ListRow
+    <PsetRow
       accessible
-      leading={<SlotBadge tool={tool} slot={slot} />}
-      title={pset?.name ?? t('emptySlot')}
-      titleColor={pset ? 'text' : 'secondaryText'}
+      pset={pset}
+      isBusy={isBusy}
       titleAccessory={slot === tool.status.activeSlot && <Tag tone="ok" label={t('active')} />}
-      trailing={isBusy ? <Spinner /> : pset && <PsetTarget pset={pset} />}
-      menuName={t('psets:slotTitle', { slot })}
-      aria-busy={isBusy}
-      {...handlers}
+      {...rowProps}
     >
-      {pset && (
-        <AppText variant="caption" color="secondaryText" style={styles.strategy}>
-          {t(`psets:strategies.${pset.strategy}`)}
-        </AppText>
-      )}
-    </ListRow>
+      <AppText variant="caption" color="secondaryText" style={styles.strategy}>
+        {t(`psets:strategies.${pset.strategy}`)}
+      </AppText>
+    </PsetRow>
   );
 }
 
