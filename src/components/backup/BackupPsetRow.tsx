@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/common/Button';
 import { ChangeList } from '@/components/common/ChangeList';
-import { ListRow } from '@/components/common/ListRow';
 import { NumberBadge } from '@/components/common/NumberBadge';
 import { Tag } from '@/components/common/Tag';
 import { SheetContent } from '@/components/overlay/SheetContent';
 import { useOverlay } from '@/components/overlay/useOverlay';
-import { PsetTarget } from '@/components/pset/PsetTarget';
+import { PsetRow } from '@/components/pset/PsetRow';
 import type { SlottedPset } from '@/domain/pset';
 import { useDescribePsetChanges } from '@/hooks/useDescribePsetChanges';
 
@@ -35,12 +34,11 @@ export function BackupPsetRow({
   }
 
   return (
-    <ListRow
+    <PsetRow
       leading={<NumberBadge number={slot} variant={isActive ? 'activeSlot' : 'usedSlot'} />}
-      title={pset.name}
+      pset={pset}
       titleAccessory={isActive && <Tag tone="ok" label={t('psetList:active')} />}
       subtitle={t(`strategies.${pset.strategy}`)}
-      trailing={<PsetTarget pset={pset} />}
       onPress={showValues}
     />
   );
