@@ -47,6 +47,28 @@ captureState('clone-empty', async app => {
   await app.waitForText('No backups to restore');
 });
 
+captureState('clone-loading', async app => {
+  await app.openConnectedApp();
+  await app.page.evaluate(() => {
+    preview.platform.database.faults.stallingPattern = /name IS NOT NULL/;
+  });
+  await app.pressButton('Clone');
+});
+
+captureState('clone-backup-name', async app => {
+  await app.openConnectedApp();
+  await app.pressButton('Clone');
+  await app.pressButton('Backup');
+  await app.waitForText('Back up this tool');
+});
+
+captureState('clone-backup-menu', async app => {
+  await app.openConnectedApp();
+  await takeBackup(app, 'Door line 3, night shift');
+  await app.pressButton('Menu for Door line 3, night shift');
+  await app.waitForText('Rename');
+});
+
 captureState('clone-error', async app => {
   await app.openConnectedApp();
   await app.page.evaluate(() => {
@@ -109,6 +131,13 @@ captureState('restore-running', async app => {
   await app.waitForText('7 of 7 Psets sent.');
 });
 
+captureState('restore-unplugged', async app => {
+  await openReplacementReview(app);
+  await app.page.evaluate(() => preview.scenario.usb.faults.detachBeforeReply('commit_restore'));
+  await app.pressButton('Replace tool');
+  await app.waitForText('Write not confirmed');
+});
+
 captureScreen('restore-done', async app => {
   await openReplacementReview(app);
   await app.pressButton('Replace tool');
@@ -144,7 +173,7 @@ captureState('connect-recent-tools', async app => {
   await app.waitForText('Recent tools');
 });
 
-captureState('recent-tools', async app => {
+captureScreen('recent-tools', async app => {
   await app.openConnectedApp();
   await swapTool(app, 'otherFamily');
   await swapTool(app, 'smallerModel');
@@ -160,15 +189,28 @@ captureScreen('recent-tool', async app => {
   await app.waitForText('Stored on this device');
 });
 
-captureScreen('factory-reset', async app => {
+async function openFactoryReset(app: PreviewApp, typedWord = '') {
   await app.openConnectedApp();
   await app.pressButton('Factory Reset');
-  await app.waitForText('Erased');
-});
+  await app.fillField('Type RESET to confirm', typedWord);
+}
+
+captureScreen('factory-reset', openFactoryReset);
 
 captureState('factory-reset-word-missing', async app => {
-  await app.openConnectedApp();
-  await app.pressButton('Factory Reset');
+  await openFactoryReset(app);
   await app.pressButton('Reset tool');
   await app.waitForText('Type RESET in capital letters.');
+});
+
+captureState('factory-reset-running', async app => {
+  await openFactoryReset(app, 'RESET');
+  await app.page.evaluate(() => preview.scenario.usb.faults.suppressReplies());
+  await app.pressButton('Reset tool');
+});
+
+captureState('factory-reset-done', async app => {
+  await openFactoryReset(app, 'RESET');
+  await app.pressButton('Reset tool');
+  await app.waitForText('Tool reset. Its backup is in the Library.');
 });

@@ -28,9 +28,9 @@ export async function listNamedBackups(executor: SqlExecutor): Promise<NamedBack
   return rows.map(row => ({ ...parseBackupRow(row), name: row.name }));
 }
 
-export async function listBackupNames(executor: SqlExecutor): Promise<string[]> {
-  const sql = 'SELECT name FROM backups WHERE name IS NOT NULL';
-  return (await executor.execute<{ name: string }>(sql)).map(row => row.name);
+export async function listOtherBackupNames(executor: SqlExecutor, id: string): Promise<string[]> {
+  const sql = 'SELECT name FROM backups WHERE name IS NOT NULL AND id != ?';
+  return (await executor.execute<{ name: string }>(sql, [id])).map(row => row.name);
 }
 
 export async function renameBackup(executor: SqlExecutor, id: string, name: string): Promise<void> {

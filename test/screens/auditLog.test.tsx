@@ -34,8 +34,8 @@ describe('entry text', () => {
     ['unlock', 'Unlocked after a NOK', 'Lock-out: from Locked to Unlocked'],
     ['record_service', 'Service recorded', 'Cycles since service: from 6,940 to 0'],
     ['write_wifi', 'Wi-Fi settings written', 'from Plant-Assembly to Plant-Trim'],
-    ['restore', 'Backup restored', 'Pset 2: from Empty to Striker M8 · 15.0 N·m'],
-    ['reset', 'Factory reset done', 'Pset 3: from Hinge M8 · 12.0 N·m to Empty'],
+    ['restore', 'Backup restored', 'Pset 2 · Striker M8: from None to 15.0 N·m'],
+    ['reset', 'Factory reset done', 'Pset 3 · Hinge M8: from 12.0 N·m to Empty'],
     ['calibrate', 'Calibrated to 1.016', 'Calibration factor: from 1.000 to 1.016'],
     ['upgrade', 'Firmware upgraded to 2.5.0', 'Firmware: from 2.4.1 to 2.5.0'],
   ])('a %s entry reads "%s", with old and new values', async (kind, title, change) => {
@@ -62,16 +62,23 @@ describe('entry text', () => {
     expect(screen.getByText('The tool stored different values')).toBeVisible();
   });
 
-  test('a restore groups its changes by setup, slot list and edited Pset', async () => {
+  test('a restore groups its changes by setup and by added, cleared and edited Psets', async () => {
     await openAuditLog([{ detail: AUDIT_DETAILS.restore }]);
 
-    expect(getTexts(/^(General Setup|Buzzer|Psets|Pset \d|Active Pset|Torque \w+)$/)).toEqual([
+    expect(
+      getTexts(/^(General Setup|Buzzer|(\w+ )?Psets|Pset \d .*|Active Pset|Torque \w+)$/),
+    ).toEqual([
       'General Setup',
       'Buzzer',
       'Psets',
       'Active Pset',
-      'Pset 1',
-      'Pset 2',
+      'Pset 1 · Latch M6',
+      'Pset 3 · Hinge M8',
+      'Added Psets',
+      'Pset 2 · Striker M8',
+      'Cleared Psets',
+      'Pset 1 · Latch M6',
+      'Pset 3 · Hinge M8',
       'Torque target',
       'Torque max',
     ]);

@@ -58,8 +58,8 @@ export function useBackupCommands(
     async renameBackup() {
       const name = await promptName(t('menu.renameTitle'), t('common:rename'));
       if (name !== undefined) {
-        await backupService.renameBackup(backup.id, name);
-        showToast(t('menu.renamed', { name }));
+        const savedName = await backupService.renameBackup(backup.id, name);
+        showToast(t('menu.renamed', { name: savedName }));
       }
     },
 

@@ -21,7 +21,7 @@ import type { ChangeGroup } from './ChangeGroups';
 
 type Translate = TFunction<['setup', 'common', 'psets']>;
 
-/** A summary has one line for an added or cleared Pset; a full description has all its values. */
+/** Of an added or cleared Pset, a summary has the target only and a full description every value. */
 export type Verbosity = 'summary' | 'full';
 
 interface ConfigurationDescriptions {
@@ -39,7 +39,7 @@ interface ConfigurationDescriptions {
 export function useConfigurationDescriptions(): ConfigurationDescriptions {
   const { t } = useMemoizedTranslation(['setup', 'common', 'psets']);
   const describePsetChanges = useDescribePsetChanges();
-  const { formatValueWithUnit } = usePsetFormatters();
+  const { formatValue, formatValueWithUnit, getUnit } = usePsetFormatters();
 
   function describeSetupChanges(previous: GeneralSetup | null, next: GeneralSetup): Change[] {
     return diffSetup(previous, next).map(field => ({
@@ -64,19 +64,37 @@ export function useConfigurationDescriptions(): ConfigurationDescriptions {
     };
   }
 
-  function summarizeSlot({ slot, previous, next }: SlotChange): Change {
+  function summarizeAddedPset(slot: number, pset: Pset): Change {
+    const finalTarget = getFinalTarget(pset);
     return {
-      label: t('psets:slotTitle', { slot }),
-      previous: previous ? formatPsetSummary(previous) : t('changes.emptySlot'),
-      next: next ? formatPsetSummary(next) : t('changes.emptySlot'),
+      label: t('changes.namedSlot', { slot, name: pset.name }),
+      previous: null,
+      next: finalTarget && formatValue(finalTarget.parameter, finalTarget.target),
+      unit: finalTarget ? getUnit(finalTarget.parameter) : undefined,
     };
   }
 
-  function formatPsetSummary(pset: Pset): string {
+  function summarizeClearedPset(slot: number, pset: Pset): Change {
     const finalTarget = getFinalTarget(pset);
-    return finalTarget
-      ? `${pset.name} · ${formatValueWithUnit(finalTarget.parameter, finalTarget.target)}`
-      : pset.name;
+    return {
+      label: t('changes.namedSlot', { slot, name: pset.name }),
+      previous: finalTarget && formatValueWithUnit(finalTarget.parameter, finalTarget.target),
+      next: t('changes.emptySlot'),
+    };
+  }
+
+  function summarizeSlots(slotChanges: SlotChange[]): ChangeGroup[] {
+    const addedPsets = slotChanges.flatMap(({ slot, previous, next }) =>
+      next && !previous ? summarizeAddedPset(slot, next) : [],
+    );
+    const clearedPsets = slotChanges.flatMap(({ slot, previous, next }) =>
+      previous && !next ? summarizeClearedPset(slot, previous) : [],
+    );
+    return [
+      { title: t('changes.addedPsets'), changes: addedPsets },
+      { title: t('changes.clearedPsets'), changes: clearedPsets },
+      ...slotChanges.filter(({ previous, next }) => previous && next).map(describeSlot),
+    ];
   }
 
   return {
@@ -84,18 +102,14 @@ export function useConfigurationDescriptions(): ConfigurationDescriptions {
     describeWifiChanges,
     describeConfigurationChanges(previous, next, verbosity) {
       const { isActiveSlotChanged, slotChanges } = diffConfigurations(previous, next);
-      const detailedSlots = slotChanges.filter(
-        change => verbosity === 'full' || (change.previous && change.next),
-      );
-      const slotLines = [
-        ...(isActiveSlotChanged ? [describeActiveSlot(t, previous, next)] : []),
-        ...slotChanges.filter(change => !detailedSlots.includes(change)).map(summarizeSlot),
-      ];
       return [
         { title: t('general.title'), changes: describeSetupChanges(previous.setup, next.setup) },
         { title: t('wifi.title'), changes: describeWifiChanges(previous.wifi, next.wifi) },
-        { title: t('changes.psets'), changes: slotLines },
-        ...detailedSlots.map(describeSlot),
+        {
+          title: t('changes.psets'),
+          changes: isActiveSlotChanged ? [describeActiveSlot(t, previous, next)] : [],
+        },
+        ...(verbosity === 'full' ? slotChanges.map(describeSlot) : summarizeSlots(slotChanges)),
       ].filter(group => group.changes.length > 0);
     },
   };

@@ -56,6 +56,16 @@ export function groupByCompatibility(
   return { compatible, incompatible: backups.filter(backup => !compatible.includes(backup)) };
 }
 
+/** Of the issues that violate the same limit, keeps the one whose value is furthest from it. */
+export function keepLargestViolations(issues: PsetIssue[]): PsetIssue[] {
+  const getExcess = ({ value = 0, limit = 0 }: PsetIssue): number => Math.abs(value - limit);
+  const ascendingIssues = [...issues].sort((left, right) => getExcess(left) - getExcess(right));
+  const issuesByLimit = new Map(
+    ascendingIssues.map(issue => [`${issue.code} ${issue.limit}`, issue]),
+  );
+  return [...issuesByLimit.values()];
+}
+
 function isWithinRanges(pset: Pset, ranges: ToolRanges): boolean {
   const { maxTorques, speeds } = listTorquesAndSpeeds(pset);
   return (

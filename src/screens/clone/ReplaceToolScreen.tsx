@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { IncompatibilityTag } from '@/components/backup/IncompatibilityTag';
 import { useBackupText } from '@/components/backup/useBackupText';
@@ -11,6 +10,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/layout/Screen';
+import { StepHeading } from '@/components/layout/StepHeading';
 import { ConnectedToolHeader } from '@/components/tool/ConnectedToolHeader';
 import { ToolSearchList } from '@/components/tool/ToolSearchList';
 import { type Backup, getSourceToolName } from '@/domain/backup';
@@ -30,12 +30,7 @@ export function ReplaceToolScreen(): ReactElement {
         getSearchText={getSearchText}
         renderRow={snapshot => <SourceToolRow snapshot={snapshot} />}
         introduction={
-          <View>
-            <AppText role="heading" variant="heading">
-              {t('replace.question')}
-            </AppText>
-            <AppText color="secondaryText">{t('replace.explanation')}</AppText>
-          </View>
+          <StepHeading title={t('replace.question')} message={t('replace.explanation')} />
         }
         emptyState={
           <EmptyState

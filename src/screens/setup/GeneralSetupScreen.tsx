@@ -12,6 +12,7 @@ import { TextField } from '@/components/form/TextField';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import type { GeneralSetup } from '@/domain/configuration';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
+import { normalizeSetup } from '@/domain/setupDraft';
 import { SETUP_LIMITS, validateSetup } from '@/domain/setupValidation';
 import { countCharacters } from '@/domain/text';
 import { TORQUE_UNIT_SYMBOLS, TORQUE_UNITS } from '@/domain/units';
@@ -34,7 +35,7 @@ export function GeneralSetupScreen(): ReactElement {
     toolValues: tool.setup,
     validateValues: validateSetup,
     async writeValues(setup) {
-      await setupService.writeSetup(tool, { ...setup, toolName: setup.toolName.trim() });
+      await setupService.writeSetup(tool, normalizeSetup(setup));
       showToast(t('general.written'));
     },
   });

@@ -3,8 +3,8 @@ import { v4 as createUuid } from 'uuid';
 import {
   deleteBackup,
   findBackup,
-  listBackupNames,
   listNamedBackups,
+  listOtherBackupNames,
   renameBackup,
   saveBackup,
 } from '@/database/backupRepository';
@@ -40,23 +40,28 @@ export class BackupService {
 
   /** Numbers `name` if another backup has it. */
   async saveNewBackup(content: BackupContent, name: string): Promise<NamedBackup> {
-    const usedNames = new Set(await listBackupNames(this.context.database));
-    const uniqueName = createUniqueName(name, MAX_BACKUP_NAME_LENGTH, other =>
-      usedNames.has(other),
-    );
-    const backup = createBackup(createUuid(), uniqueName, content);
+    const id = createUuid();
+    const backup = createBackup(id, await this.findUnusedName(id, name), content);
     await saveBackup(this.context.database, backup);
     this.context.events.emit('recordsChanged', 'backups');
     return backup;
   }
 
-  async renameBackup(id: string, name: string): Promise<void> {
-    await renameBackup(this.context.database, id, name);
+  /** Numbers `name` if another backup has it. Resolves to the stored name. */
+  async renameBackup(id: string, name: string): Promise<string> {
+    const uniqueName = await this.findUnusedName(id, name);
+    await renameBackup(this.context.database, id, uniqueName);
     this.context.events.emit('recordsChanged', 'backups');
+    return uniqueName;
   }
 
   async deleteBackup(id: string): Promise<void> {
     await deleteBackup(this.context.database, id);
     this.context.events.emit('recordsChanged', 'backups');
+  }
+
+  private async findUnusedName(id: string, name: string): Promise<string> {
+    const usedNames = new Set(await listOtherBackupNames(this.context.database, id));
+    return createUniqueName(name, MAX_BACKUP_NAME_LENGTH, other => usedNames.has(other));
   }
 }

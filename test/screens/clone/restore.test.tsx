@@ -11,6 +11,7 @@ import {
   pressButton,
   pressControl,
   renderConnectedApp,
+  runExternalEvent,
   selectRadio,
 } from '@test/support/app';
 import { createSpareTool } from '@test/support/clone';
@@ -64,7 +65,7 @@ describe('Replace a tool', () => {
     await reviewReplacement();
 
     expect(screen.getByText(/^The latest snapshot has no Psets/)).toBeVisible();
-    expect(screen.getByLabelText('Pset 5: from Empty to Seal plate · 90°')).toBeVisible();
+    expect(screen.getByLabelText('Pset 5 · Seal plate: from None to 90°')).toBeVisible();
   });
 
   test('restores an earlier snapshot that is chosen by its date', async () => {
@@ -118,7 +119,7 @@ describe('the review', () => {
     spare.writePsetElsewhere(9, STRIKER_PSET);
     await advanceTime(2000);
 
-    expect(screen.getByLabelText('Pset 9: from Striker M8 · 15.0 N·m to Empty')).toBeVisible();
+    expect(screen.getByLabelText('Pset 9 · Striker M8: from 15.0 N·m to Empty')).toBeVisible();
   });
 
   test('pages through the differences of many changed Psets', async () => {
@@ -181,6 +182,17 @@ describe('the review', () => {
   });
 });
 
+test('an unplug during the restore returns to Connect', async () => {
+  const { phone, spare } = await renderReplacementReview(createProgrammedTool());
+  phone.usb.faults.suppressReplies();
+  await pressButton('Replace tool');
+
+  await runExternalEvent(() => phone.usb.detachTool(spare));
+  await pressButton('Close');
+
+  expect(screen.getByText('Recent tools')).toBeVisible();
+});
+
 test('an unplug during the restore says that the write is not confirmed', async () => {
   const { phone } = await renderReplacementReview(createProgrammedTool());
   phone.usb.faults.detachBeforeReply('commit_restore');
@@ -213,6 +225,16 @@ describe('a CT-18P backup with a 15 N·m Pset on a CT-08P', () => {
       /maximum of 8\.0 N·m/,
     );
     expect(spare.receivedWrites).toEqual([]);
+  });
+
+  test('shows only the value that exceeds the maximum most', async () => {
+    await renderCloneScreen();
+
+    await pressButton('Night shift');
+
+    expect(
+      screen.getByText('Torque max: 16.0 N·m. Can’t be above the tool maximum of 8.0 N·m.'),
+    ).toBeVisible();
   });
 
   test('is not audited when the user only looks at the reason', async () => {

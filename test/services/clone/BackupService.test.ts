@@ -49,3 +49,20 @@ test('a second backup with the same name is numbered', async () => {
     { name: 'Night shift' },
   ]);
 });
+
+test('a backup renamed to the name of another is numbered', async () => {
+  const { backupService } = (await startConnectedServices()).services;
+  await backupService.backUpTool('24F01873', 'Night shift');
+  const { id } = await backupService.backUpTool('24F01873', 'Day shift');
+
+  await backupService.renameBackup(id, 'Night shift');
+
+  expect(await backupService.findBackup(id)).toMatchObject({ name: 'Night shift (2)' });
+});
+
+test('a backup renamed to its own name is not numbered', async () => {
+  const { backupService } = (await startConnectedServices()).services;
+  const { id } = await backupService.backUpTool('24F01873', 'Night shift');
+
+  expect(await backupService.renameBackup(id, 'Night shift')).toBe('Night shift');
+});

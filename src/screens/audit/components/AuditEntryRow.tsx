@@ -11,6 +11,7 @@ import { ChangeGroups } from '@/components/tool/ChangeGroups';
 import { type AuditDetail, hasUpgradeSideEffects } from '@/domain/audit';
 import type { AuditLogEntry } from '@/domain/auditLog';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { ACTION_ICONS } from '@/screens/audit/actionIcons';
 import {
   type EntryStatus,
@@ -45,7 +46,9 @@ export const AuditEntryRow = memo(function AuditEntryRow({
   const { t } = useTranslation(['audit', 'failures']);
   const formatters = useFormatters();
   const status = getEntryStatus(entry);
-  const isUnconfirmed = status === 'notConfirmed';
+  const isNarrowLayout = useIsNarrowLayout();
+  // A wide tag in the trailing column would leave the title too little room.
+  const isTagTrailing = status === 'ok' || (status === 'failed' && !isNarrowLayout);
   const statusTag = <Tag label={t(`statuses.${status}`)} {...STATUS_TAGS[status]} />;
   const linkNote = formatLinkNote(t, formatters, entry);
   const reason = formatFailureReason(t, entry);
@@ -64,9 +67,8 @@ export const AuditEntryRow = memo(function AuditEntryRow({
         leading={<IconTile {...ACTION_ICONS[entry.action]} />}
         title={formatEntryTitle(t, formatters, entry)}
         subtitle={facts.filter(Boolean).join(' · ')}
-        // "Not confirmed" is too wide for the trailing column of a small phone.
-        titleAccessory={isUnconfirmed && statusTag}
-        trailing={!isUnconfirmed && statusTag}
+        titleAccessory={!isTagTrailing && statusTag}
+        trailing={isTagTrailing && statusTag}
         onPress={() => onChangeExpanded(entry.id, !isExpanded)}
       />
       {reason !== null && <Note icon="alert-circle-outline" tone="nok" text={reason} />}

@@ -21,7 +21,6 @@ export function RestoreStep({ step, ...stepProps }: RestoreStepProps): ReactElem
       helpTopic="clone"
       stepNames={STEPS.map(name => t(`restore.steps.${name}`))}
       currentStepIndex={step === 'done' ? STEPS.length : STEPS.indexOf(step)}
-      isWriting={step === 'writing' || step === 'verifying'}
       {...stepProps}
     />
   );

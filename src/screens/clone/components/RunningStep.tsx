@@ -20,7 +20,7 @@ export function RunningStep(): ReactElement {
       : t(`running.${stage}.message`);
 
   return (
-    <RestoreStep step={stage}>
+    <RestoreStep isWriting step={stage}>
       <ListCard>
         <EmptyState icon="backup-restore" title={t(`running.${stage}.title`)} message={message}>
           <ProgressBar label={t('running.label')} progress={progress ? getFraction(progress) : 0} />

@@ -108,5 +108,12 @@ function AddressField({
 }: ControlProps & { name: (typeof ADDRESS_FIELDS)[number] }): ReactElement {
   const { t } = useTranslation('setup');
   const fieldProps = useTextFieldProps(control, name);
-  return <TextField label={t(`fields.${name}`)} inputMode="decimal" {...fieldProps} />;
+  return (
+    <TextField
+      label={t(`fields.${name}`)}
+      inputMode="decimal"
+      returnKeyType={name === 'gateway' ? 'done' : 'next'}
+      {...fieldProps}
+    />
+  );
 }
