@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { useWritePset } from '@/components/pset/useWritePset';
 import { getSlotDraftKey } from '@/domain/psetDraft';
@@ -50,19 +49,15 @@ function SlotEditor({ slot }: { slot: number }): ReactElement {
   });
 
   return (
-    <PsetEditor editor={editor} location="tool" title={title} subtitle={getToolName(tool)}>
-      <Button
-        variant="secondary"
-        label={t('saveAsVirtual')}
-        isBusy={saveAsVirtual.isPending}
-        onPress={saveAsVirtual.run}
-      />
-      <Button
-        icon="upload"
-        label={t('common:write')}
-        isBusy={write.isPending}
-        onPress={write.run}
-      />
-    </PsetEditor>
+    <PsetEditor
+      editor={editor}
+      location="tool"
+      title={title}
+      subtitle={getToolName(tool)}
+      buttons={[
+        { variant: 'secondary', label: t('saveAsVirtual'), action: saveAsVirtual },
+        { icon: 'upload', label: t('common:write'), action: write },
+      ]}
+    />
   );
 }

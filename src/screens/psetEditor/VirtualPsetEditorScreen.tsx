@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -99,14 +98,13 @@ function VirtualEditor({
   });
 
   return (
-    <PsetEditor editor={editor} location="library" title={t('virtualTitle')} subtitle={targetModel}>
-      <Button
-        icon="content-save-outline"
-        label={t('common:save')}
-        isBusy={save.isPending}
-        onPress={save.run}
-      />
-    </PsetEditor>
+    <PsetEditor
+      editor={editor}
+      location="library"
+      title={t('virtualTitle')}
+      subtitle={targetModel}
+      buttons={[{ icon: 'content-save-outline', label: t('common:save'), action: save }]}
+    />
   );
 }
 

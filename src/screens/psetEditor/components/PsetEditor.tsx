@@ -1,18 +1,17 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/common/Card';
-import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { getSectionFields, listMainSections } from '@/domain/psetForm/fieldState';
 import { EditorContext } from '@/screens/psetEditor/EditorContext';
+import { useEditorMenu } from '@/screens/psetEditor/useEditorMenu';
 import type { PsetEditorState } from '@/screens/psetEditor/usePsetEditor';
 
 import { AdvancedCard } from './AdvancedCard';
 import { CommonSettingsCard } from './CommonSettingsCard';
-import { EditorMenuButton } from './EditorMenuButton';
+import { EditorActionBar, type EditorButton, EditorHeader } from './EditorBars';
 import { CustomValuesNotice, DraftNotice, type PsetLocation } from './EditorNotices';
 import { ParameterSection } from './ParameterSection';
 import { PrevailingProfile, StepProfile } from './PsetProfiles';
@@ -24,22 +23,22 @@ interface PsetEditorProps {
   location: PsetLocation;
   title: string;
   subtitle: string;
-  /** The buttons of the action bar. */
-  children: ReactNode;
+  buttons: EditorButton[];
 }
 
-/** The one editor, for a tool's slot and for a virtual Pset. */
+/** The one editor, for a tool's slot and for a virtual Pset. Its parts are memoised for typing. */
 export function PsetEditor({
   editor,
   location,
   title,
   subtitle,
-  children,
+  buttons,
 }: PsetEditorProps): ReactElement {
   const { t } = useTranslation('psetEditor');
   const { ranges, submitCount, updateForm } = editor;
   const { name, mode, strategy, units, direction, reverseAllowed } = editor.form.settings;
   const { pset, fields, steps, nameError, stepsError } = editor.evaluation;
+  const openMenu = useEditorMenu(editor, title);
   const isSubmitted = submitCount > 0;
   const environment = useMemo(
     () => ({ mode, units, ranges, isSubmitted, updateForm }),
@@ -47,16 +46,16 @@ export function PsetEditor({
   );
 
   const header = (
-    <ScreenHeader
+    <EditorHeader
       title={title}
       subtitle={editor.isEdited ? t('editedSubtitle', { subtitle }) : subtitle}
-      action={<EditorMenuButton editor={editor} title={title} />}
+      onOpenMenu={openMenu}
     />
   );
 
   return (
     <EditorContext value={environment}>
-      <Screen header={header} footer={<ActionBar>{children}</ActionBar>}>
+      <Screen header={header} footer={<EditorActionBar buttons={buttons} />}>
         <ScreenScrollView submitCount={submitCount}>
           <DraftNotice editor={editor} location={location} />
           <ModeSelector />

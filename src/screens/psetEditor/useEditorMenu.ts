@@ -1,27 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/common/IconButton';
 import { useOverlay } from '@/components/overlay/useOverlay';
+import { useAction } from '@/hooks/useAction';
 import type { RootNavigation } from '@/navigation/routes';
-import { useEditorActions } from '@/screens/psetEditor/useEditorActions';
-import type { PsetEditorState } from '@/screens/psetEditor/usePsetEditor';
 
-interface EditorMenuButtonProps {
-  editor: PsetEditorState;
-  title: string;
-}
+import { useEditorActions } from './useEditorActions';
+import type { PsetEditorState } from './usePsetEditor';
 
-export function EditorMenuButton({ editor, title }: EditorMenuButtonProps): ReactElement {
+/** Returns the function that opens the menu. It keeps its identity, so the header stays memoised. */
+export function useEditorMenu(editor: PsetEditorState, title: string): () => void {
   const { t } = useTranslation(['psetEditor', 'common']);
   const navigation = useNavigation<RootNavigation>();
   const { showMenu } = useOverlay();
   const { offerSuggestions, offerDiscard } = useEditorActions(editor);
   const { hasTargets } = editor.evaluation;
 
-  function openMenu(): Promise<void> {
-    return showMenu({
+  const menu = useAction(() =>
+    showMenu({
       title,
       items: [
         {
@@ -44,8 +40,8 @@ export function EditorMenuButton({ editor, title }: EditorMenuButtonProps): Reac
           onPress: offerDiscard,
         },
       ],
-    });
-  }
+    }),
+  );
 
-  return <IconButton icon="dots-vertical" label={t('menu')} onPress={openMenu} />;
+  return menu.run;
 }
