@@ -1,4 +1,5 @@
 import type { GeneralSetup, WifiSettings } from '@/domain/configuration';
+import { isWrittenSetupDraft } from '@/domain/setupDraft';
 import { createToolRecord, type ToolState } from '@/domain/tool';
 
 import { readUnchangedRevision } from './readUnchangedRevision';
@@ -6,7 +7,13 @@ import type { ServiceContext } from './ServiceContext';
 
 /** Writes a tool's own settings. Each `tool` is the reading that the user was looking at. */
 export class SetupService {
-  constructor(private readonly context: ServiceContext) {}
+  constructor(private readonly context: ServiceContext) {
+    context.connectionService.events.on('sessionStarted', (_client, tool) => {
+      if (tool) {
+        this.discardWrittenDrafts(tool);
+      }
+    });
+  }
 
   writeSetup(tool: ToolState, setup: GeneralSetup): Promise<void> {
     return this.context.toolWriteService.runAuditedWrite({
@@ -62,5 +69,15 @@ export class SetupService {
       detail: { kind: 'record_service', servicedAt, cyclesSinceService },
       send: client => client.sendWrite('record_service', { at: servicedAt }),
     });
+  }
+
+  /** An unplug closes a form before its write is verified, which leaves the draft behind. */
+  private discardWrittenDrafts(tool: ToolState): void {
+    const { draftService } = this.context;
+    for (const draft of draftService.store.getState().drafts) {
+      if (isWrittenSetupDraft(draft, tool)) {
+        draftService.discardDraft(draft);
+      }
+    }
   }
 }
