@@ -11,13 +11,13 @@ import type {
   PeriodOverview,
   RevisionAnalysis,
   StatisticsScope,
-  SummaryRequest,
+  SummaryFilter,
   ToolHealth,
 } from '@/services/StatisticsService';
 
 import { type Action, useAction } from './useAction';
 import { useFormatters } from './useFormatters';
-import { useIsWideLayout } from './useIsWideLayout';
+import { useIsListPaneVisible } from './useIsListPaneVisible';
 import { useServices } from './useServices';
 import { useToolRecord } from './useTools';
 
@@ -36,13 +36,10 @@ export function usePeriodOverview(
 
 export function useToolHealth(toolSerial: string): UseQueryResult<ToolHealth> {
   const { statisticsService } = useServices();
-  const isFocused = useIsFocused();
-  // In a wide window, Tool Home stays visible beside the focused screen.
-  const isWideLayout = useIsWideLayout();
   return useQuery({
-    queryKey: ['results', 'health', toolSerial],
+    queryKey: ['findings', toolSerial],
     queryFn: () => statisticsService.loadHealth(toolSerial),
-    subscribed: isFocused || isWideLayout,
+    subscribed: useIsListPaneVisible(),
   });
 }
 
@@ -65,11 +62,11 @@ export function useRevisionAnalysis(
 }
 
 /** Shares the figures of Pset revisions as CSV, in the user's language and units. */
-export function useSummaryExport(): Action<SummaryRequest> {
+export function useSummaryExport(): Action<SummaryFilter> {
   const { statisticsService } = useServices();
   const { t } = useTranslation(['statistics', 'results', 'common']);
   const { torqueUnit } = useFormatters();
-  return useAction((request: SummaryRequest) =>
-    statisticsService.exportSummary(request, t('title'), createStatisticsCsvColumns(t, torqueUnit)),
+  return useAction((filter: SummaryFilter) =>
+    statisticsService.exportSummary(filter, t('title'), createStatisticsCsvColumns(t, torqueUnit)),
   );
 }

@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '@/database/Database';
 import { listResults } from '@/database/resultRepository';
 import {
   listCalibrationTimes,
@@ -6,8 +7,19 @@ import {
   listTotals,
   readSample,
 } from '@/database/statisticsRepository';
-import { findFailingPsets, type Finding, FINDING_PERIOD } from '@/domain/analysis/findings';
-import { getRevisionKey, getRevisionLimits, type Revision } from '@/domain/analysis/revision';
+import {
+  findFailingPsets,
+  type Finding,
+  FINDING_PERIOD,
+  removeOnsetEvidence,
+} from '@/domain/analysis/findings';
+import {
+  getRevisionKey,
+  getRevisionLimits,
+  isSameRevision,
+  type Revision,
+  type RevisionKey,
+} from '@/domain/analysis/revision';
 import { analyzeSample, type SampleAnalysis } from '@/domain/analysis/sampleAnalysis';
 import {
   countOutcomes,
@@ -43,7 +55,8 @@ export interface PeriodOverview extends OutcomeCounts {
 }
 
 export interface ToolHealth {
-  today: OutcomeCounts;
+  /** Null while missed results are being fetched. */
+  today: OutcomeCounts | null;
   findings: Finding[];
 }
 
@@ -56,7 +69,11 @@ export interface RevisionAnalysis {
   calibrationTimes: number[];
 }
 
-export type SummaryRequest = Pick<PeriodOverview, 'scope' | 'revisions'>;
+export interface SummaryFilter {
+  scope: StatisticsScope;
+  /** Restricts the summary to one revision. */
+  revisionKey?: RevisionKey;
+}
 
 interface SummaryRow extends Record<MeasuredQuantity, RevisionAnalysis> {
   scope: StatisticsScope;
@@ -102,48 +119,76 @@ export class StatisticsService {
 
   async loadHealth(toolSerial: string): Promise<ToolHealth> {
     const { database } = this.context;
+    const isFetchingResults = this.resultService.isFetchingResults(toolSerial);
     const bounds = getPeriodBounds(FINDING_PERIOD, Date.now());
     const days = await listDayTotals(database, toolSerial, listLastDays(bounds, Infinity));
-    const revisions = await listRevisions(database, toolSerial, bounds);
-    return {
-      today: countOutcomes(days.at(-1)?.totals ?? []),
-      findings: findFailingPsets(revisions, days),
-    };
+    const findings = findFailingPsets(await listRevisions(database, toolSerial, bounds), days);
+    // Results are fetched newest first, so the real onset may be among those still missing.
+    return isFetchingResults
+      ? { today: null, findings: findings.map(removeOnsetEvidence) }
+      : { today: countOutcomes(days.at(-1)?.totals ?? []), findings };
   }
 
-  async analyzeRevision(
+  analyzeRevision(
     scope: StatisticsScope,
     revision: Revision,
     quantity: MeasuredQuantity,
   ): Promise<RevisionAnalysis> {
-    const { database } = this.context;
-    const filter = { ...scope, ...getRevisionKey(revision) };
-    const { values, times, excludedCount } = await readSample(database, filter, quantity);
-    return {
-      sample: analyzeSample(values, quantity, getRevisionLimits(revision, quantity)),
-      times,
-      excludedCount,
-      calibrationTimes: await listCalibrationTimes(database, scope.toolSerial, scope),
-    };
+    return readAnalysis(this.context.database, scope, revision, quantity);
   }
 
   /** Shares a CSV file with one row for each revision. */
-  exportSummary(
-    { scope, revisions }: SummaryRequest,
+  async exportSummary(
+    filter: SummaryFilter,
     fileTitle: string,
     columns: SummaryCsvColumn[],
   ): Promise<void> {
-    const fileName = createFileName([fileTitle, scope.toolSerial], Date.now(), 'csv');
-    const header = columns.map(column => column.header);
-    return this.context.exportService.shareCsv(fileName, header, async appendRows => {
-      for (const revision of revisions) {
-        const torque = await this.analyzeRevision(scope, revision, 'torque');
-        const angle = await this.analyzeRevision(scope, revision, 'angle');
-        const row = { scope, revision, torque, angle };
-        await appendRows([columns.map(column => column.getCell(row))]);
-      }
-    });
+    const { database, exportService } = this.context;
+    const { toolSerial } = filter.scope;
+    await this.resultService.waitForMissedResults(toolSerial);
+    // One transaction, so that a row's counts and both of its samples cover the same results.
+    const rows = await database.runTransaction(transaction => readSummaryRows(transaction, filter));
+    return exportService.shareCsv(
+      createFileName([fileTitle, toolSerial], Date.now(), 'csv'),
+      columns.map(column => column.header),
+      appendRows => appendRows(rows.map(row => columns.map(column => column.getCell(row)))),
+    );
   }
+}
+
+async function readAnalysis(
+  executor: SqlExecutor,
+  scope: StatisticsScope,
+  revision: Revision,
+  quantity: MeasuredQuantity,
+): Promise<RevisionAnalysis> {
+  const filter = { ...scope, ...getRevisionKey(revision) };
+  const { values, times, excludedCount } = await readSample(executor, filter, quantity);
+  return {
+    sample: analyzeSample(values, quantity, getRevisionLimits(revision, quantity)),
+    times,
+    excludedCount,
+    calibrationTimes: await listCalibrationTimes(executor, scope.toolSerial, scope),
+  };
+}
+
+async function readSummaryRows(
+  executor: SqlExecutor,
+  { scope, revisionKey }: SummaryFilter,
+): Promise<SummaryRow[]> {
+  const totals = await listTotals(executor, scope.toolSerial, scope);
+  const rows: SummaryRow[] = [];
+  for (const revision of await listRevisions(executor, scope.toolSerial, scope)) {
+    if (!revisionKey || isSameRevision(revision, revisionKey)) {
+      rows.push({
+        scope,
+        revision: countRevisionOutcomes(revision, totals),
+        torque: await readAnalysis(executor, scope, revision, 'torque'),
+        angle: await readAnalysis(executor, scope, revision, 'angle'),
+      });
+    }
+  }
+  return rows;
 }
 
 /** A short period gets the days before it for comparison. */

@@ -24,8 +24,4 @@ export const CREATE_RESULT_TOTALS = [
       torqueSum = torqueSum + NEW.torque,
       angleSum = angleSum + NEW.angle;
   END`,
-  `INSERT INTO result_totals
-    SELECT toolSerial, at - at % ${INTERVAL_MS} AS intervalStartAt, psetSlot, psetRevision, status,
-        count(*), sum(torque), sum(angle)
-      FROM results GROUP BY toolSerial, intervalStartAt, psetSlot, psetRevision, status`,
 ];

@@ -8,7 +8,7 @@ const MAX_BUCKET_COUNT = 120;
 const ROUNDING_TOLERANCE = 1e-9;
 
 /** Nelson rules 1 and 2. A point that breaks both is `beyondLimit`. */
-export type Signal = 'beyondLimit' | 'run';
+type Signal = 'beyondLimit' | 'run';
 
 export interface ControlPoint {
   /** The index in the whole sample. */

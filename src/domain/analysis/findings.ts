@@ -60,6 +60,11 @@ export function findFailingPsets(revisions: Revision[], days: DayTotals[]): Find
     .sort((first, second) => second.sinceOnset.nokCount - first.sinceOnset.nokCount);
 }
 
+/** Reduces the finding's claim to "failing since at least `onsetAt`". */
+export function removeOnsetEvidence(finding: Finding): Finding {
+  return { ...finding, beforeOnset: null, meanShift: null };
+}
+
 function examineRevision(revision: Revision, days: DayTotals[]): Finding | null {
   const recentTotals = takeDays(days.slice(-RECENT_DAY_COUNT).reverse(), RECENT_CYCLE_COUNT);
   const [reason] = rankNokReasons(recentTotals);

@@ -1,3 +1,6 @@
+import type { ResultKey } from '@/domain/result';
+import type { ToolStatus } from '@/domain/tool';
+
 /** Consecutive rundowns of one tool. Both ends are inclusive. */
 export interface CycleRange {
   counterEpoch: number;
@@ -10,6 +13,11 @@ export interface ResultLoss extends CycleRange {
   detectedAt: number;
   /** The user has dismissed the notice. The record itself is kept. */
   isDismissed: boolean;
+}
+
+/** The cycle number is 0 before the counter epoch's first rundown. */
+export function getLatestResultKey({ counterEpoch, cycleCount }: ToolStatus): ResultKey {
+  return { counterEpoch, cycleNumber: cycleCount };
 }
 
 export function countCycles(ranges: CycleRange[]): number {

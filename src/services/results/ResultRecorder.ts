@@ -1,9 +1,15 @@
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { insertResults, listMissingRanges, listResults } from '@/database/resultRepository';
 import { type AppErrorCode, getErrorCode, REJECTION_CODES } from '@/domain/appError';
-import type { Result, ResultKey } from '@/domain/result';
-import { countCycles, type CycleRange, splitRanges } from '@/domain/results/cycleRange';
+import { compareNewestFirst, type Result, type ResultKey } from '@/domain/result';
+import {
+  countCycles,
+  type CycleRange,
+  getLatestResultKey,
+  splitRanges,
+} from '@/domain/results/cycleRange';
 import { LIVE_RESULT_COUNT, mergeLiveResults } from '@/domain/results/liveResults';
 import type { ToolStatus } from '@/domain/tool';
 import { MAX_RESULTS_PER_REQUEST } from '@/protocol/messages';
@@ -19,7 +25,7 @@ export interface LiveResultsState {
   /** The stored results have been merged into `results`. */
   isLoaded: boolean;
   loadError: unknown;
-  /** Null unless missed results are being fetched. */
+  /** Null unless more missed results are being fetched than one reply holds. */
   fetchProgress: { fetchedCount: number; totalCount: number } | null;
   /** Why some results are not stored yet. Each status poll tries again. */
   recordingFailureCode: AppErrorCode | null;
@@ -38,9 +44,9 @@ export const INITIAL_LIVE_RESULTS_STATE: LiveResultsState = {
 export class ResultRecorder {
   readonly store = createStore(() => INITIAL_LIVE_RESULTS_STATE);
   private readonly toolSerial: string;
+  private readonly syncMutex = new Mutex();
   /** Every result up to this one that the tool still holds is stored. */
   private verifiedKey: ResultKey | null = null;
-  private isSyncing = false;
 
   constructor(
     private readonly context: ServiceContext,
@@ -70,39 +76,50 @@ export class ResultRecorder {
 
   /** Fetches the results that the tool holds and the database lacks. Never rejects. */
   async syncResults(status: ToolStatus): Promise<void> {
-    const { counterEpoch, cycleCount, oldestCycleNumber } = status;
-    const verifiedCycleNumber =
-      this.verifiedKey?.counterEpoch === counterEpoch ? this.verifiedKey.cycleNumber : null;
-    if (this.isSyncing || verifiedCycleNumber === cycleCount) {
+    const latestKey = getLatestResultKey(status);
+    const isVerified = this.verifiedKey && compareNewestFirst(this.verifiedKey, latestKey) === 0;
+    if (isVerified || this.syncMutex.isLocked()) {
       return;
     }
-    this.isSyncing = true;
     try {
-      if (await recordResultLosses(this.context.database, this.toolSerial, status)) {
-        this.onRecordsChanged();
-      }
-      const firstCycleNumber = Math.max(oldestCycleNumber, (verifiedCycleNumber ?? 0) + 1);
-      await this.fetchMissingResults({
-        counterEpoch,
-        firstCycleNumber,
-        lastCycleNumber: cycleCount,
-      });
-      this.verifiedKey = { counterEpoch, cycleNumber: cycleCount };
+      await this.syncMutex.runExclusive(() => this.recordMissedResults(status));
+      this.verifiedKey = latestKey;
       this.store.setState({ recordingFailureCode: null });
     } catch (error) {
       this.reportFailure(error);
     } finally {
-      this.isSyncing = false;
       this.store.setState({ fetchProgress: null });
     }
   }
 
+  waitForSync(): Promise<void> {
+    return this.syncMutex.waitForUnlock();
+  }
+
+  private async recordMissedResults(status: ToolStatus): Promise<void> {
+    const { database } = this.context;
+    const { counterEpoch, cycleCount, oldestCycleNumber } = status;
+    if (await recordResultLosses(database, this.toolSerial, status)) {
+      this.onRecordsChanged();
+    }
+    const verifiedCycleNumber =
+      this.verifiedKey?.counterEpoch === counterEpoch ? this.verifiedKey.cycleNumber : 0;
+    const missingRanges = await listMissingRanges(database, this.toolSerial, {
+      counterEpoch,
+      firstCycleNumber: Math.max(oldestCycleNumber, verifiedCycleNumber + 1),
+      lastCycleNumber: cycleCount,
+    });
+    await this.fetchResults(missingRanges);
+  }
+
   /** One request is in flight, so a live result or a write waits for one reply at most. */
-  private async fetchMissingResults(range: CycleRange): Promise<void> {
-    const missingRanges = await listMissingRanges(this.context.database, this.toolSerial, range);
-    const totalCount = countCycles(missingRanges);
+  private async fetchResults(ranges: CycleRange[]): Promise<void> {
+    const totalCount = countCycles(ranges);
     let fetchedCount = 0;
-    for (const part of splitRanges(missingRanges, MAX_RESULTS_PER_REQUEST)) {
+    for (const part of splitRanges(ranges, MAX_RESULTS_PER_REQUEST)) {
+      if (totalCount > MAX_RESULTS_PER_REQUEST) {
+        this.store.setState({ fetchProgress: { fetchedCount, totalCount } });
+      }
       const count = countCycles([part]);
       const { results } = await this.client.sendRequest('read_results', {
         counterEpoch: part.counterEpoch,
@@ -111,9 +128,6 @@ export class ResultRecorder {
       });
       await this.recordResults(results);
       fetchedCount += count;
-      this.store.setState({
-        fetchProgress: fetchedCount < totalCount ? { fetchedCount, totalCount } : null,
-      });
     }
   }
 

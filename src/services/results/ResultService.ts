@@ -11,19 +11,22 @@ import {
   type ResultFilter,
   type ResultKey,
 } from '@/domain/result';
-import type { ResultLoss } from '@/domain/results/cycleRange';
+import { getLatestResultKey, type ResultLoss } from '@/domain/results/cycleRange';
 import type { ToolStatus } from '@/domain/tool';
 import type { Unsubscribe } from '@/platform/unsubscribe';
 import type { ToolClient } from '@/protocol/ToolClient';
 import type { ServiceContext } from '@/services/ServiceContext';
+import type { RecordTopic } from '@/services/serviceEvents';
 
 import { INITIAL_LIVE_RESULTS_STATE, ResultRecorder } from './ResultRecorder';
 import { throttle } from './throttle';
 
 export const HISTORY_PAGE_SIZE = 50;
 const EXPORT_PAGE_SIZE = 500;
-/** Each `recordsChanged` event cancels and repeats every query on results. */
-const RECORDS_CHANGED_INTERVAL_MS = 1000;
+/** Each `recordsChanged` event cancels and repeats every query on its topic. */
+const RESULTS_CHANGED_INTERVAL_MS = 1000;
+/** Findings read 30 days, and a tablet shows them beside the live results. */
+const FINDINGS_CHANGED_INTERVAL_MS = 5000;
 
 export interface ResultCsvColumn {
   header: string;
@@ -53,6 +56,19 @@ export class ResultService {
     await this.recorder?.loadLatestResults();
   }
 
+  /** True while the tool's stored results are incomplete, because missed ones are being fetched. */
+  isFetchingResults(toolSerial: string): boolean {
+    const liveState = this.store.getState();
+    return liveState.toolSerial === toolSerial && liveState.fetchProgress !== null;
+  }
+
+  /** Resolves once the tool's missed results are stored, or fetching them has failed. */
+  async waitForMissedResults(toolSerial: string): Promise<void> {
+    if (this.store.getState().toolSerial === toolSerial) {
+      await this.recorder?.waitForSync();
+    }
+  }
+
   /** Also finds a live result that could not be stored yet. */
   async findResult(toolSerial: string, key: ResultKey): Promise<Result | null> {
     const liveState = this.store.getState();
@@ -73,15 +89,16 @@ export class ResultService {
 
   async dismissLosses(toolSerial: string): Promise<void> {
     await dismissResultLosses(this.context.database, toolSerial);
-    this.emitRecordsChanged();
+    this.emitRecordsChanged('results');
   }
 
   /** Shares the results of `filter` as CSV, oldest first. */
-  exportResults(
+  async exportResults(
     filter: ResultFilter,
     fileTitle: string,
     columns: ResultCsvColumn[],
   ): Promise<void> {
+    await this.waitForMissedResults(filter.toolSerial);
     const { database, exportService } = this.context;
     const fileName = createFileName([fileTitle, filter.toolSerial], Date.now(), 'csv');
     const header = columns.map(column => column.header);
@@ -99,17 +116,18 @@ export class ResultService {
   }
 
   private startRecording(client: ToolClient, status: ToolStatus): void {
-    const onRecordsChanged = throttle(() => this.emitRecordsChanged(), RECORDS_CHANGED_INTERVAL_MS);
-    const recorder = new ResultRecorder(this.context, client, onRecordsChanged);
+    const recorder = this.createRecorder(client);
     this.unsubscribeFromRecorder?.();
-    this.unsubscribeFromRecorder = recorder.store.subscribe(state => this.store.setState(state));
+    this.unsubscribeFromRecorder = recorder.store.subscribe((state, previousState) => {
+      this.store.setState(state);
+      if (Boolean(state.fetchProgress) !== Boolean(previousState.fetchProgress)) {
+        this.emitRecordsChanged('findings');
+      }
+    });
     this.store.setState(recorder.store.getState());
     this.recorder = recorder;
 
-    let latestKey: ResultKey = {
-      counterEpoch: status.counterEpoch,
-      cycleNumber: status.cycleCount,
-    };
+    let latestKey = getLatestResultKey(status);
     client.onResult(result => {
       void recorder.recordLiveResult(result);
       if (compareNewestFirst(result, latestKey) < 0) {
@@ -121,7 +139,17 @@ export class ResultService {
     void recorder.syncResults(status);
   }
 
-  private emitRecordsChanged(): void {
-    this.context.events.emit('recordsChanged', 'results');
+  private createRecorder(client: ToolClient): ResultRecorder {
+    const emitters = [
+      throttle(() => this.emitRecordsChanged('results'), RESULTS_CHANGED_INTERVAL_MS),
+      throttle(() => this.emitRecordsChanged('findings'), FINDINGS_CHANGED_INTERVAL_MS),
+    ];
+    return new ResultRecorder(this.context, client, () =>
+      emitters.forEach(emitEvent => emitEvent()),
+    );
+  }
+
+  private emitRecordsChanged(topic: RecordTopic): void {
+    this.context.events.emit('recordsChanged', topic);
   }
 }

@@ -12,12 +12,12 @@ import { useConnectedTool } from '@/stores/useConnectionStore';
 import { HomeCard } from './HomeCard';
 
 export function StatisticsCard(): ReactElement {
-  const { t } = useTranslation('statistics');
+  const { t } = useTranslation(['statistics', 'results']);
   const navigation = useNavigation<ToolNavigation>();
   const { formatNumber } = useFormatters();
   const toolSerial = useConnectedTool().info.serial;
   const health = useToolHealth(toolSerial).data;
-  const okShare = health ? computeOkShare(health.today) : null;
+  const okShare = health?.today ? computeOkShare(health.today) : null;
   const hasFindings = health !== undefined && health.findings.length > 0;
 
   function describeHealth({ findings, today }: ToolHealth): string {
@@ -26,6 +26,9 @@ export function StatisticsCard(): ReactElement {
       return findings.length === 1
         ? t('homeCard.failingPset', { slot: finding.revision.psetSlot })
         : t('homeCard.failingPsets', { count: findings.length });
+    }
+    if (!today) {
+      return t('results:recording.fetching');
     }
     return today.cycleCount === 0
       ? t('homeCard.noCycles')

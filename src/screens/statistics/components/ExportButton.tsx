@@ -19,7 +19,7 @@ export function ExportButton({ overview, revisionKey }: ExportButtonProps): Reac
   const { showMenu } = useOverlay();
   const summaryExport = useSummaryExport();
   const resultExport = useResultExport();
-  const revisions = (overview?.revisions ?? []).filter(
+  const hasResults = overview?.revisions.some(
     revision => !revisionKey || isSameRevision(revision, revisionKey),
   );
 
@@ -33,7 +33,7 @@ export function ExportButton({ overview, revisionKey }: ExportButtonProps): Reac
           tone: 'violet',
           label: t('export.summary'),
           description: t('export.summaryDescription'),
-          onPress: () => summaryExport.run({ scope, revisions }),
+          onPress: () => summaryExport.run({ scope, revisionKey }),
         },
         {
           icon: 'table',
@@ -51,7 +51,7 @@ export function ExportButton({ overview, revisionKey }: ExportButtonProps): Reac
       icon="tray-arrow-up"
       label={t('common:exportCsv')}
       isBusy={summaryExport.isPending || resultExport.isPending}
-      isDisabled={revisions.length === 0}
+      isDisabled={!hasResults}
       onPress={() => overview && openMenu(overview)}
     />
   );
