@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   type InfiniteData,
   useInfiniteQuery,
@@ -33,6 +34,8 @@ export function useResultHistory(filter: ResultFilter): UseInfiniteQueryResult<R
     initialPageParam: undefined as ResultKey | undefined,
     getNextPageParam: page => (page.length === HISTORY_PAGE_SIZE ? page.at(-1) : undefined),
     select: flattenPages,
+    // A new result reads every loaded page again, which can wait while the list is covered.
+    enabled: useIsFocused(),
     // Otherwise the next visit would begin by reading every page of this one again.
     gcTime: 0,
   });

@@ -48,6 +48,16 @@ test('Resume shows the rundowns made while paused', async () => {
   expect(listRowStatuses()).toEqual(['Torque low', 'OK']);
 });
 
+test('shows the rundowns made while another screen covered it', async () => {
+  const { tool } = await openLiveResults(runRundowns(new SimulatedTool(), 1));
+  await pressButton(/rpm$/);
+  await runExternalEvent(() => tool.runRundown('trigger_released'));
+
+  await pressButton('Back');
+
+  expect(listRowStatuses()).toEqual(['Torque low', 'OK']);
+});
+
 test('only a NOK vibrates, whichever screen is open', async () => {
   const { tool } = await renderConnectedApp();
 

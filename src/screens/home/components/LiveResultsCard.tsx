@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getOutcome } from '@/domain/result';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsListPaneVisible } from '@/hooks/useIsListPaneVisible';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useLiveResults } from '@/hooks/useLiveResults';
 import type { ToolNavigation } from '@/navigation/routes';
 import { useLiveResultsStore } from '@/stores/useLiveResultsStore';
 
@@ -15,7 +17,7 @@ export function LiveResultsCard(): ReactElement {
   const navigation = useNavigation<ToolNavigation>();
   const isWideLayout = useIsWideLayout();
   const { formatMeasuredTorque, torqueSymbol } = useFormatters();
-  const result = useLiveResultsStore(state => state.results[0]);
+  const [result] = useLiveResults(useIsListPaneVisible());
   const isLoaded = useLiveResultsStore(state => state.isLoaded);
   const outcome = result && getOutcome(result.status);
 

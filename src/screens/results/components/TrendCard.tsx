@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,13 +9,16 @@ import { getMainQuantity, getQuantityLimits } from '@/domain/results/limits';
 import { selectTrendResults } from '@/domain/results/liveResults';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useResultTexts } from '@/hooks/useResultTexts';
+import { useThrottledValue } from '@/screens/results/useThrottledValue';
 
 import { TrendChart } from './TrendChart';
+
+const REDRAW_INTERVAL_MS = 1000;
 
 /** The trend of the Pset revision of the first of the newest-first `results`. */
 export function TrendCard({ results }: { results: Result[] }): ReactElement {
   // The chart is the slowest part of the screen, so it renders after the readout and the new row.
-  return <TrendContent results={useDeferredValue(results)} />;
+  return <TrendContent results={useThrottledValue(results, REDRAW_INTERVAL_MS)} />;
 }
 
 const TrendContent = memo(function TrendContent({

@@ -1,6 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { isToday } from 'date-fns/isToday';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
@@ -27,7 +27,11 @@ const HIDDEN_AXIS_WIDTH = 10;
 const BAR_WIDTH_SHARE = 0.66;
 const SECTION_COUNT = 2;
 
-export function CyclesPerDayCard({ days }: { days: DayCounts[] }): ReactElement {
+export const CyclesPerDayCard = memo(function CyclesPerDayCard({
+  days,
+}: {
+  days: DayCounts[];
+}): ReactElement {
   const { t } = useTranslation('statistics');
   const styles = useStyles();
   const { formatWeekdayAndDate } = useStatisticsTexts();
@@ -50,7 +54,7 @@ export function CyclesPerDayCard({ days }: { days: DayCounts[] }): ReactElement 
       </View>
     </Card>
   );
-}
+});
 
 /** A week has a count above each bar. More days share an axis, and every seventh has a date. */
 function DayBars({ days, width }: { days: DayCounts[]; width: number }): ReactElement {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -20,7 +20,7 @@ interface RevisionChartsProps {
   isControlChartFirst?: boolean;
 }
 
-export function RevisionCharts({
+export const RevisionCharts = memo(function RevisionCharts({
   scope,
   revision,
   quantity,
@@ -56,4 +56,4 @@ export function RevisionCharts({
       }}
     </QueryContent>
   );
-}
+});
