@@ -92,6 +92,12 @@ captureState('live-results-empty', app => openUnusedTool(app, 0));
 
 captureState('live-results-no-active-pset', app => openUnusedTool(app, 1));
 
+captureState('live-results-loading', app =>
+  openUnusedTool(app, 0, () => {
+    preview.platform.database.faults.stallingPattern = /detail FROM results/;
+  }),
+);
+
 captureState('live-results-error', app =>
   openUnusedTool(app, 0, () => {
     preview.platform.database.faults.failingPattern = /detail FROM results/;
@@ -120,6 +126,16 @@ captureState('result-history-loading', async app => {
     preview.platform.database.faults.stallingPattern = /detail FROM results/;
   });
   await app.pressButton('All results');
+});
+
+captureState('result-history-error', async app => {
+  await openUnusedTool(app, 0);
+  await runRundown(app);
+  await app.page.evaluate(() => {
+    preview.platform.database.faults.failingPattern = /detail FROM results/;
+  });
+  await app.pressButton('All results');
+  await app.waitForText('Retry');
 });
 
 captureScreen('result-detail', async app => {
@@ -154,6 +170,15 @@ captureState('result-detail-curve-overwritten', async app => {
   await app.page.evaluate(() => preview.scenario.tools[0].restartCounter());
   await app.pressButton(/rpm$/);
   await app.waitForText('No longer on the tool');
+});
+
+captureState('result-detail-curve-error', async app => {
+  await openUnusedTool(app, 0, () => {
+    preview.platform.database.faults.failingPattern = /FROM curves/;
+  });
+  await runRundown(app);
+  await app.pressButton(/rpm$/);
+  await app.waitForText('Retry');
 });
 
 captureState('result-detail-not-connected', async app => {

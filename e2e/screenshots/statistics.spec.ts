@@ -19,6 +19,14 @@ function runRundowns(app: PreviewApp, rundownCount: number) {
   }, rundownCount);
 }
 
+/** Also waits for the status poll that updates the tool's counters. */
+async function openFirstRundowns(app: PreviewApp, rundownCount: number) {
+  await openUnusedTool(app);
+  await runRundowns(app, rundownCount);
+  await app.waitForText(`0 NOK of ${rundownCount}`);
+  await app.waitForText(`${rundownCount}Total cycles`);
+}
+
 async function scrollToHeading(app: PreviewApp, name: string) {
   await app.getControl('heading', name).evaluate(heading => heading.scrollIntoView());
 }
@@ -60,17 +68,9 @@ captureState('statistics-record-service', async app => {
 
 captureState('statistics-empty', openUnusedTool);
 
-captureState('statistics-too-little-data', async app => {
-  await openUnusedTool(app);
-  await runRundowns(app, 8);
-  await app.waitForText('0 NOK of 8');
-});
+captureState('statistics-too-little-data', app => openFirstRundowns(app, 8));
 
-captureState('statistics-preliminary', async app => {
-  await openUnusedTool(app);
-  await runRundowns(app, 45);
-  await app.waitForText('0 NOK of 45');
-});
+captureState('statistics-preliminary', app => openFirstRundowns(app, 45));
 
 captureState('statistics-versions', async app => {
   await openStatistics(app);
@@ -83,9 +83,7 @@ captureState('statistics-versions', async app => {
 });
 
 captureState('statistics-calibration-mark', async app => {
-  await openUnusedTool(app);
-  await runRundowns(app, 20);
-  await app.waitForText('0 NOK of 20');
+  await openFirstRundowns(app, 20);
   await app.page.evaluate(() => preview.scenario.tools[0].calibrateElsewhere(1.016));
   await runRundowns(app, 30);
   await app.waitForText(/^Calibrated/);
@@ -100,7 +98,7 @@ captureState('statistics-multi-step', async app => {
 
 captureState('statistics-loading', app =>
   openUnusedTool(app, () => {
-    preview.platform.database.faults.stallingPattern = /result_totals/;
+    preview.platform.database.faults.stallingPattern = /BEGIN/;
   }),
 );
 

@@ -95,3 +95,14 @@ test('overlays the curves of OK rundowns', async () => {
 
   expect(screen.getByText('3 OK curves, in grey')).toBeVisible();
 });
+
+test('exports the curve with the units in its header', async () => {
+  const { phone } = await openLiveResults(runRundowns(new SimulatedTool(), 1));
+  await pressButton(/rpm$/);
+
+  await pressButton('Export curve to CSV');
+
+  expect(phone.sharedFiles[0]?.text.trim()).toMatch(
+    /^Time \(ms\),Angle \(°\),Torque \(N·m\)\r\n0,-\d/,
+  );
+});

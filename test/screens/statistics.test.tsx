@@ -1,23 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
-import { FakePhone } from '@test/fakes/FakePhone';
-import {
-  createResult,
-  createResults,
-  runRundowns,
-  storeResults,
-  TORQUE_HIGH,
-} from '@test/fixtures/results';
+import { createResult, createResults, runRundowns, TORQUE_HIGH } from '@test/fixtures/results';
 import {
   advanceTime,
   pressButton,
-  renderApp,
   renderConnectedApp,
   runExternalEvent,
   selectRadio,
 } from '@test/support/app';
-import { readAuditEntries, startServices } from '@test/support/services';
+import { connectWithResults } from '@test/support/resultScreens';
+import { readAuditEntries } from '@test/support/services';
 
 const STEADY_RESULTS = createResults(100, index => ({
   torque: index % 2 ? 12.1 : 11.9,
@@ -27,18 +20,6 @@ const FAILING_RESULTS = createResults(200, index => ({
   at: Date.parse(index < 150 ? '2027-01-06T10:00' : '2027-01-07T10:00'),
   ...(index >= 180 && TORQUE_HIGH),
 }));
-
-async function connectWithResults(results, settings = {}) {
-  const phone = await FakePhone.create();
-  const tool = new SimulatedTool();
-  const { database, settingsService } = await startServices(phone);
-  await storeResults(database, tool.memory.serial, results);
-  await settingsService.updateSettings(settings);
-  phone.usb.attachTool(tool, { hasPermission: true });
-  await renderApp(phone);
-  await pressButton('Connect');
-  return { phone, tool };
-}
 
 async function openStatistics(results, settings?) {
   const connection = await connectWithResults(results, settings);
@@ -85,6 +66,12 @@ describe('figures', () => {
     await selectRadio('Angle');
 
     expect(getFigure('Average')).toHaveTextContent(/^47\.5°/);
+  });
+
+  test('the control chart says when it draws an outlier at its edge', async () => {
+    await openStatistics([...STEADY_RESULTS, createResult({ cycleNumber: 101, torque: 3 })]);
+
+    expect(screen.getByText(/Values beyond the chart are drawn at its edge\.$/)).toBeOnTheScreen();
   });
 
   test('too little data gives no index', async () => {
@@ -175,6 +162,12 @@ describe('states', () => {
   });
 });
 
+test('Tool Home counts today’s cycles as soon as the missed ones are fetched', async () => {
+  await renderConnectedApp(runRundowns(new SimulatedTool(), 35));
+
+  expect(screen.getByText('35 cycles today')).toBeOnTheScreen();
+});
+
 describe('a failing Pset', () => {
   test('is named on Tool Home', async () => {
     await connectWithResults(FAILING_RESULTS);
@@ -253,6 +246,18 @@ describe('Export to CSV', () => {
         '11,13,12,0.1005,1.88,1.88,3.3166,3.3166,Capable,' +
         '35,64,47.5,1.1237,3.6718,3.1653,4.3014,3.7081,Capable,',
     );
+  });
+
+  test('the summary counts a rundown made while its menu was open', async () => {
+    const { phone, tool } = await renderConnectedApp(runRundowns(new SimulatedTool(), 2));
+    await pressStatistics();
+    await pressButton('Export to CSV');
+    await runExternalEvent(() => tool.runRundown());
+    await pressButton(/^Summary/);
+    await advanceTime(500);
+
+    const [okCount, , sampleCount] = readSharedLines(phone)[1].split(',').slice(6);
+    expect({ okCount, sampleCount }).toEqual({ okCount: '3', sampleCount: '3' });
   });
 
   test('the rundowns are those of the period', async () => {

@@ -5,6 +5,7 @@ import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { FakePhone } from '@test/fakes/FakePhone';
 import { storeResults } from '@test/fixtures/results';
 import { pressButton, renderApp, renderConnectedApp } from '@test/support/app';
+import { startServices } from '@test/support/services';
 
 export async function openLiveResults(tool?: SimulatedTool) {
   const connection = await renderConnectedApp(tool);
@@ -12,14 +13,21 @@ export async function openLiveResults(tool?: SimulatedTool) {
   return connection;
 }
 
-/** Opens Live Results with `results` stored on the phone and no longer on the tool. */
-export async function openStoredResults(results: Result[]) {
+/** Stops on Tool Home, with `results` stored on the phone and no longer on the tool. */
+export async function connectWithResults(results: Result[], settings = {}) {
   const phone = await FakePhone.create();
   const tool = new SimulatedTool();
-  phone.usb.attachTool(tool, { hasPermission: true });
+  const { database, settingsService } = await startServices(phone);
+  await storeResults(database, tool.memory.serial, results);
+  await settingsService.updateSettings(settings);
+  phone.usb.attachTool(tool);
   await renderApp(phone);
-  await storeResults(phone.database, tool.memory.serial, results);
   await pressButton('Connect');
+  return { phone, tool };
+}
+
+export async function openStoredResults(results: Result[]) {
+  const { phone } = await connectWithResults(results);
   await pressButton(/^Live Results/);
   return phone;
 }

@@ -13,7 +13,7 @@ interface StatisticsTexts {
   formatPset(revision: Revision): string;
   /** "7 days" or "4 Jan 2027 – 9 Jan 2027". */
   formatPeriod(period: Period): string;
-  /** "Mon 4 Jan". */
+  /** "Mon 4 Jan", with no-break spaces. */
   formatWeekdayAndDate(at: number): string;
   /** "98.4%". */
   formatOkShare(counts: OutcomeCounts): string;
@@ -31,8 +31,10 @@ export function useStatisticsTexts(): StatisticsTexts {
             firstDay: formatDate(period.firstDay),
             lastDay: formatDate(period.lastDay),
           }),
-    formatWeekdayAndDate: at =>
-      t('weekdayAndDate', { weekday: formatWeekday(at), date: formatMonthAndDay(at) }),
+    formatWeekdayAndDate(at) {
+      const text = t('weekdayAndDate', { weekday: formatWeekday(at), date: formatMonthAndDay(at) });
+      return text.replaceAll(' ', '\u00A0');
+    },
     formatOkShare(counts) {
       const okShare = computeOkShare(counts);
       return okShare === null ? MISSING_FIGURE : formatPercent(okShare, 1);

@@ -1,12 +1,11 @@
-import { scaleLinear } from 'd3-scale';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { XAxis, YAxis } from '@/components/charts/ChartAxes';
 import { ChartFrame } from '@/components/charts/ChartFrame';
+import { useQuantityAxis } from '@/components/charts/useQuantityAxis';
 import type { CurveSample, Result } from '@/domain/result';
 import { createCurveView, type CurveAxis } from '@/domain/results/curve';
-import { NM_PER_UNIT } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useResultTexts } from '@/hooks/useResultTexts';
 
@@ -30,12 +29,10 @@ export const CurveChart = memo(function CurveChart({
   axis,
 }: CurveChartProps): ReactElement {
   const { t } = useTranslation('results');
-  const { formatAngle, formatNumber, torqueUnit } = useFormatters();
+  const { formatAngle, formatNumber } = useFormatters();
   const { formatMeasurement } = useResultTexts();
+  const torqueAxis = useQuantityAxis('torque');
   const view = createCurveView(result, samples, referenceCurves, axis);
-  // The ticks are round numbers in the user's unit, although the plot is in N·m.
-  const nmPerUnit = NM_PER_UNIT[torqueUnit];
-  const unitScale = scaleLinear().domain(view.torqueDomain.map(torque => torque / nmPerUnit));
 
   function formatSeconds(timeMs: number): string {
     return t('curve.seconds', { value: formatNumber(timeMs / 1000, 0, 3) });
@@ -53,14 +50,14 @@ export const CurveChart = memo(function CurveChart({
       height={CHART_HEIGHT}
       xDomain={view.xDomain}
       yDomain={view.torqueDomain}
-      margins={{ left: 28, right: 14 }}
+      margins={{ right: 14 }}
     >
       {plot => (
         <>
           <YAxis
             plot={plot}
-            ticks={unitScale.ticks(TORQUE_TICK_COUNT).map(tick => tick * nmPerUnit)}
-            formatTick={torque => formatNumber(torque / nmPerUnit, 0, 2)}
+            ticks={torqueAxis.listTicks(view.torqueDomain, TORQUE_TICK_COUNT)}
+            formatTick={torqueAxis.formatTick}
           />
           <XAxis
             plot={plot}

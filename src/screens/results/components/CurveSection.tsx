@@ -19,22 +19,23 @@ interface CurveSectionProps {
 export function CurveSection({ toolSerial, result }: CurveSectionProps): ReactElement {
   const { t } = useTranslation('results');
   const query = useCurve(toolSerial, result);
+
+  if (query.data?.availability === 'available') {
+    return <CurveCard toolSerial={toolSerial} result={result} samples={query.data.samples} />;
+  }
   return (
-    <QueryContent query={query}>
-      {curve =>
-        curve.availability === 'available' ? (
-          <CurveCard toolSerial={toolSerial} result={result} samples={curve.samples} />
-        ) : (
-          <Card>
-            <SectionHeader title={t('curve.title')} />
+    <Card>
+      <SectionHeader title={t('curve.title')} />
+      <QueryContent query={query}>
+        {({ availability }) =>
+          availability !== 'available' && (
             <EmptyState
-              icon={curve.availability === 'not_connected' ? 'usb' : 'chart-bell-curve-cumulative'}
-              title={t(`curve.${curve.availability}.title`)}
-              message={t(`curve.${curve.availability}.message`)}
+              icon={availability === 'not_connected' ? 'usb' : 'chart-bell-curve-cumulative'}
+              {...t(`curve.${availability}`, { returnObjects: true })}
             />
-          </Card>
-        )
-      }
-    </QueryContent>
+          )
+        }
+      </QueryContent>
+    </Card>
   );
 }

@@ -39,5 +39,5 @@ export function LiveListHeader({ toolSerial, results }: LiveListHeaderProps): Re
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -6 },
-  texts: { flexGrow: 1 },
+  texts: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -61,6 +61,7 @@ export function ControlChartCard({
     const value = sample.limits[name];
     return value !== null && value >= low && value <= high ? { name, value } : [];
   });
+  const hasOverflow = chart.points.some(({ value }) => value < low || value > high);
   const events = calibrationTimes.map<ChartEvent>(at => ({
     at,
     color: 'ok',
@@ -118,7 +119,7 @@ export function ControlChartCard({
       </View>
       {hasSignals && (
         <AppText variant="caption" color="secondaryText">
-          {t('chance')}
+          {[t('chance'), hasOverflow && t('overflow')].filter(Boolean).join(' ')}
         </AppText>
       )}
     </Card>

@@ -5,9 +5,9 @@ import { G, Line, Rect } from 'react-native-svg';
 import { XAxis } from '@/components/charts/ChartAxes';
 import { ChartFrame, type Plot } from '@/components/charts/ChartFrame';
 import { ChartLabel } from '@/components/charts/ChartLabel';
+import { useQuantityAxis } from '@/components/charts/useQuantityAxis';
 import type { Histogram } from '@/domain/analysis/histogram';
 import type { SampleAnalysis } from '@/domain/analysis/sampleAnalysis';
-import { useQuantityAxis } from '@/screens/statistics/useQuantityAxis';
 import { usePalette } from '@/theme/usePalette';
 
 /** Keeps a single value visible beside a bar of thousands. */

@@ -6,11 +6,11 @@ import { Line, Path, Rect } from 'react-native-svg';
 import { YAxis } from '@/components/charts/ChartAxes';
 import { ChartFrame, type Plot } from '@/components/charts/ChartFrame';
 import { ChartLabel } from '@/components/charts/ChartLabel';
+import { useQuantityAxis } from '@/components/charts/useQuantityAxis';
 import type { ControlChart, ControlPoint } from '@/domain/analysis/controlChart';
 import type { ValueRange } from '@/domain/analysis/histogram';
 import type { MeasuredQuantity } from '@/domain/results/limits';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useQuantityAxis } from '@/screens/statistics/useQuantityAxis';
 import type { ColorName } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 

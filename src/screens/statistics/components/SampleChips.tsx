@@ -84,6 +84,7 @@ export function SampleChips({
   return (
     <>
       <ChipRow>
+        <Chip hasMenu label={formatPset(revision)} isSelected={false} onPress={selectPset} />
         {MEASURED_QUANTITIES.map(value => (
           <Chip
             key={value}
@@ -92,7 +93,6 @@ export function SampleChips({
             onPress={() => onChangeQuantity(value)}
           />
         ))}
-        <Chip hasMenu label={formatPset(revision)} isSelected={false} onPress={selectPset} />
       </ChipRow>
       {slotRevisions.length > 1 && (
         <Banner

@@ -5,12 +5,12 @@ import type { MeasuredQuantity } from '@/domain/results/limits';
 import { NM_PER_UNIT, TORQUE_FRACTION_DIGITS } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 
-const TICK_COUNT = 4;
+const DEFAULT_TICK_COUNT = 4;
 
 /** All values are in N·m or degrees. */
 interface QuantityAxis {
   /** Values within `domain` that are round numbers in the user's unit. */
-  listTicks(domain: ValueRange): number[];
+  listTicks(domain: ValueRange, approximateCount?: number): number[];
   formatTick(value: number): string;
 }
 
@@ -21,8 +21,8 @@ export function useQuantityAxis(quantity: MeasuredQuantity): QuantityAxis {
   const minTickStep = isTorque ? 10 ** -TORQUE_FRACTION_DIGITS[torqueUnit] : 1;
 
   return {
-    listTicks([low, high]) {
-      const tickCount = Math.min(TICK_COUNT, (high - low) / unitSize / minTickStep);
+    listTicks([low, high], approximateCount = DEFAULT_TICK_COUNT) {
+      const tickCount = Math.min(approximateCount, (high - low) / unitSize / minTickStep);
       const ticks = scaleLinear()
         .domain([low / unitSize, high / unitSize])
         .ticks(tickCount);
