@@ -128,6 +128,20 @@ test('a draft does not revert an unedited field that was changed while unplugged
   expect(tool.getConfiguration().setup).toMatchObject({ toolName: 'Door line 4', lockOnNok: true });
 });
 
+test('an edit that reached the tool before an unplug is not offered again later', async () => {
+  const { phone, tool } = await openGeneralSetup();
+  await fillField('Tool name', 'Door line 4 ');
+  phone.usb.faults.detachBeforeReply('write_setup');
+  await pressButton('Write');
+  await pressButton('Close');
+
+  await reopenGeneralSetup(phone, tool);
+  tool.configureElsewhere({ setup: { ...DOOR_LINE_SETUP, toolName: 'Door line 5' } });
+  await advanceTime(2000);
+
+  expect(screen.getByLabelText('Tool name')).toHaveDisplayValue('Door line 5');
+});
+
 test('an open form does not revert an unedited field that is changed elsewhere', async () => {
   const { tool } = await openGeneralSetup();
   await fillField('Tool name', 'Door line 4');

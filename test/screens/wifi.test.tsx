@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { PLANT_WIFI } from '@test/fixtures/audit';
-import { fillField, pressButton, renderConnectedApp, selectRadio } from '@test/support/app';
+import {
+  fillField,
+  pressButton,
+  renderConnectedApp,
+  runExternalEvent,
+  selectRadio,
+} from '@test/support/app';
 
 const GATEWAY_ERROR = 'The gateway must be in the same subnet as the IP address.';
 
@@ -97,9 +103,28 @@ test('a restored draft has the network name but not the password', async () => {
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
 });
 
-test('masks the password until Show password is pressed', async () => {
+test('settings that reached the tool before an unplug leave nothing to write', async () => {
+  const { phone, tool } = await openWifi();
+  await fillStaticAddress('10,0,4,21', '10,0,4,1');
+  phone.usb.faults.detachBeforeReply('write_wifi');
+  await pressButton('Write');
+  await pressButton('Close');
+
+  await runExternalEvent(() => phone.usb.attachTool(tool));
+  await pressButton('Connect');
+  await pressButton('Wi-Fi');
+
+  expect(screen.getByRole('button', { name: 'Write' })).toBeDisabled();
+});
+
+test('masks the password', async () => {
   await openWifi();
+
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+});
+
+test('Show password unmasks the password', async () => {
+  await openWifi();
 
   await pressButton('Show password');
 

@@ -43,7 +43,7 @@ export function RestoreScreen({ route, navigation }: ToolScreenProps<'Restore'>)
     return (
       <ReviewStep
         key={query.data.id}
-        backup={query.data}
+        initialBackup={query.data}
         isReplacement={params.isReplacement ?? false}
         restoreAction={restoreAction}
       />

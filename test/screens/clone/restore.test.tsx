@@ -166,6 +166,22 @@ describe('the review', () => {
     expect(spare.receivedWrites).toEqual([]);
   });
 
+  test('keeps the Wi-Fi password when another snapshot is chosen', async () => {
+    const brokenTool = new SimulatedTool({ configuration: { wifi: PLANT_WIFI } });
+    const { phone } = await renderConnectedApp(brokenTool);
+    brokenTool.writePsetElsewhere(9, STRIKER_PSET);
+    await advanceTime(2000);
+    await swapTool(phone, brokenTool, createSpareTool());
+    await reviewReplacement();
+    await pressControl('switch', /Also restore Wi-Fi/);
+    await fillField('Password', 'torque-2027');
+
+    await pressButton('Choose another snapshot');
+    await selectRadio(/Oldest snapshot/);
+
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('torque-2027');
+  });
+
   test('keeps the Wi-Fi password for another try after the tool was busy', async () => {
     const brokenTool = new SimulatedTool({ configuration: { wifi: PLANT_WIFI } });
     const { spare } = await renderReplacementReview(brokenTool);

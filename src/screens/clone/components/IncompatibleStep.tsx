@@ -5,17 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ListCard } from '@/components/common/ListCard';
-import type { Backup } from '@/domain/backup';
 import type { BackupIncompatibility } from '@/domain/clone/backupCompatibility';
 import type { ToolNavigation } from '@/navigation/routes';
 import { useConnectedTool } from '@/stores/useConnectionStore';
 
-import { RestoreSource } from './RestoreSource';
+import { RestoreSource, type RestoreSourceProps } from './RestoreSource';
 import { RestoreStep } from './RestoreStep';
 import { SlotIssuesBanner } from './SlotIssuesBanner';
 
-interface IncompatibleStepProps {
-  backup: Backup;
+interface IncompatibleStepProps extends RestoreSourceProps {
   incompatibility: BackupIncompatibility;
   isReplacement: boolean;
 }
@@ -24,6 +22,7 @@ export function IncompatibleStep({
   backup,
   incompatibility,
   isReplacement,
+  onSelectSnapshot,
 }: IncompatibleStepProps): ReactElement {
   const { t } = useTranslation(['clone', 'failures']);
   const navigation = useNavigation<ToolNavigation>();
@@ -61,7 +60,7 @@ export function IncompatibleStep({
           })}
         />
       </ListCard>
-      <RestoreSource backup={backup} />
+      <RestoreSource backup={backup} onSelectSnapshot={onSelectSnapshot} />
       {failingSlots.map(slotIssues => (
         <SlotIssuesBanner key={slotIssues.slot} tone="nok" {...slotIssues} />
       ))}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,14 +10,18 @@ import { Tag } from '@/components/common/Tag';
 import { useOverlay } from '@/components/overlay/useOverlay';
 import { type Backup, getSourceToolName } from '@/domain/backup';
 import { useSnapshots } from '@/hooks/useBackups';
-import type { ToolScreenProps } from '@/navigation/routes';
 import { useDescribeSnapshotChange } from '@/screens/clone/useDescribeSnapshotChange';
 
+export interface RestoreSourceProps {
+  backup: Backup;
+  onSelectSnapshot(snapshot: Backup): void;
+}
+
 /** Says which backup or snapshot the values come from. */
-export function RestoreSource({ backup }: { backup: Backup }): ReactElement {
+export function RestoreSource({ backup, onSelectSnapshot }: RestoreSourceProps): ReactElement {
   const getBackupText = useBackupText();
   if (backup.name === null) {
-    return <SnapshotSource snapshot={backup} />;
+    return <SnapshotSource backup={backup} onSelectSnapshot={onSelectSnapshot} />;
   }
   return (
     <ListCard>
@@ -31,9 +34,8 @@ export function RestoreSource({ backup }: { backup: Backup }): ReactElement {
   );
 }
 
-function SnapshotSource({ snapshot }: { snapshot: Backup }): ReactElement {
+function SnapshotSource({ backup: snapshot, onSelectSnapshot }: RestoreSourceProps): ReactElement {
   const { t } = useTranslation('clone');
-  const navigation = useNavigation<ToolScreenProps<'Restore'>['navigation']>();
   const { selectOption } = useOverlay();
   const getBackupText = useBackupText();
   const describeSnapshotChange = useDescribeSnapshotChange();
@@ -43,7 +45,7 @@ function SnapshotSource({ snapshot }: { snapshot: Backup }): ReactElement {
   const hasAlternatives = snapshots.length > 1;
 
   async function selectSnapshot(): Promise<void> {
-    const backupId = await selectOption({
+    const selectedId = await selectOption({
       title: t('review.chooseSnapshot'),
       subtitle: getSourceToolName(snapshot),
       selectedValue: snapshot.id,
@@ -53,8 +55,9 @@ function SnapshotSource({ snapshot }: { snapshot: Backup }): ReactElement {
         return { value: option.id, label: title, description: `${subtitle}\n${change}` };
       }),
     });
-    if (backupId !== undefined) {
-      navigation.setParams({ backupId });
+    const selectedSnapshot = snapshots.find(option => option.id === selectedId);
+    if (selectedSnapshot) {
+      onSelectSnapshot(selectedSnapshot);
     }
   }
 

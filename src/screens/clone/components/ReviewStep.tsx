@@ -28,20 +28,21 @@ export interface RestoreRequest {
 }
 
 interface ReviewStepProps {
-  backup: Backup;
+  initialBackup: Backup;
   isReplacement: boolean;
   restoreAction: Action<RestoreRequest>;
 }
 
 /** It stays mounted while `restoreAction` runs, so that a failure keeps the user's input. */
 export function ReviewStep({
-  backup,
+  initialBackup,
   isReplacement,
   restoreAction,
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation('clone');
   const navigation = useNavigation<ToolScreenProps<'Restore'>['navigation']>();
   const tool = useConnectedTool();
+  const [backup, setBackup] = useState(initialBackup);
   const [isWifiIncluded, setIsWifiIncluded] = useState(false);
   const [wifiPassword, setWifiPassword] = useState('');
   const [submitCount, setSubmitCount] = useState(0);
@@ -70,6 +71,7 @@ export function ReviewStep({
         backup={backup}
         incompatibility={incompatibility}
         isReplacement={isReplacement}
+        onSelectSnapshot={setBackup}
       />
     );
   }
@@ -88,7 +90,7 @@ export function ReviewStep({
         />
       }
     >
-      <RestoreSource backup={backup} />
+      <RestoreSource backup={backup} onSelectSnapshot={setBackup} />
       <PlanWarnings plan={plan} />
       {backup.sourceSerial !== info.serial && (
         <ListCard>
