@@ -47,9 +47,10 @@ export class FieldRegistry {
   }
 
   async scrollToFirstError(): Promise<void> {
-    const [position] = await this.measureFields(field => field.hasError);
-    if (position) {
-      this.scrollToOffset(position.top - SCROLL_MARGIN);
+    const positions = await this.measureFields(field => field.hasError);
+    if (positions.length > 0) {
+      // A field and its message end at the same offset, so their order does not identify the field.
+      this.scrollToOffset(Math.min(...positions.map(({ top }) => top)) - SCROLL_MARGIN);
     }
   }
 
