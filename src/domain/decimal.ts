@@ -1,5 +1,5 @@
 export type DecimalErrorCode = 'empty' | 'not_a_number' | 'too_many_decimals';
-export type ParsedDecimal = { value: number } | { errorCode: DecimalErrorCode };
+type ParsedDecimal = { value: number } | { errorCode: DecimalErrorCode };
 
 const DECIMAL_PATTERN = /^[+-]?(?:\d+\.?\d*|\.\d+)$/;
 // Only these are normalised: NFKC on the whole text would also read "12²" as 122.

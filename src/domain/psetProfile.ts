@@ -4,7 +4,7 @@ import type { StepType } from './pset';
 import type { Parameter, StepValues } from './psetParameters';
 
 /** An angle step is drawn as rising this far towards its torque maximum. */
-const ANGLE_RISE_SHARE = 0.8;
+const ANGLE_RISE_RATIO = 0.8;
 /** The first torque step runs the fastener down before its torque rises. */
 const RUN_DOWN_LENGTH = 1;
 const TIGHTENING_LENGTH = 1;
@@ -55,7 +55,7 @@ function createShape(step: StepValues, origin: ProfilePoint, isSeated: boolean):
       return { corner, end, endTorque: getValue('torqueTarget') };
     }
     case 'angle': {
-      const rise = ANGLE_RISE_SHARE * Math.max(getValue('torqueMax') - torque, 0);
+      const rise = ANGLE_RISE_RATIO * Math.max(getValue('torqueMax') - torque, 0);
       return { end: position + getLength(getValue('angleTarget'), 30), endTorque: torque + rise };
     }
     case 'delay':

@@ -23,7 +23,7 @@ export interface InputError {
   maxFractionDigits: number;
 }
 
-/** A stored or typed value. Text is parsed once, when it is typed, and never again. */
+/** A stored or typed value. Text that has given a value is never parsed again. */
 export interface FieldEntry {
   /** In stored units. Null for unparsable text, and for a limit that is not monitored. */
   value: number | null;
@@ -56,6 +56,18 @@ export function parseEntry(
     torqueNm => convertFromNm(torqueNm, input.unit) === parsed.value,
   );
   return { value: knownTorqueNm ?? convertToNm(parsed.value, input.unit), input };
+}
+
+/** Text that had too many decimals for its unit is still displayed, and may be valid in `unit`. */
+export function reparseInvalidEntries(entries: FieldEntries, unit: TorqueUnit): FieldEntries {
+  const reparsedEntries = { ...entries };
+  for (const parameter of PARAMETERS) {
+    const entry = entries[parameter];
+    if (entry?.input && entry.inputError) {
+      reparsedEntries[parameter] = parseEntry(parameter, { text: entry.input.text, unit }, []);
+    }
+  }
+  return reparsedEntries;
 }
 
 /** The text of a field: as typed, or else the value in `unit`, ungrouped so that it can be edited. */

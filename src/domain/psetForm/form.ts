@@ -13,7 +13,13 @@ import {
 import type { ToolRanges } from '@/domain/toolModel';
 import type { TorqueUnit } from '@/domain/units';
 
-import { createEntries, type FieldEntries, getEntryValues, parseEntry } from './fieldEntry';
+import {
+  createEntries,
+  type FieldEntries,
+  getEntryValues,
+  parseEntry,
+  reparseInvalidEntries,
+} from './fieldEntry';
 import { type Layout, listParameters, STEP_LAYOUTS, STRATEGY_LAYOUTS } from './layout';
 import { suggestStepTarget } from './suggestions';
 
@@ -79,8 +85,23 @@ export function createForm(pset: Pset): PsetForm {
   };
 }
 
-export function changeSettings(form: PsetForm, changes: Partial<PsetSettings>): PsetForm {
+export function changeSettings(
+  form: PsetForm,
+  changes: Partial<Omit<PsetSettings, 'units'>>,
+): PsetForm {
   return { ...form, settings: { ...form.settings, ...changes } };
+}
+
+export function changeUnits(form: PsetForm, units: TorqueUnit): PsetForm {
+  return {
+    ...form,
+    settings: { ...form.settings, units },
+    entries: reparseInvalidEntries(form.entries, units),
+    steps: form.steps.map(step => ({
+      ...step,
+      entries: reparseInvalidEntries(step.entries, units),
+    })),
+  };
 }
 
 export function enterText(

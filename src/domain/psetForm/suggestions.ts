@@ -12,11 +12,11 @@ import {
 } from '@/domain/units';
 
 const TOLERANCE = 0.1;
-/** Shares of the target torque. */
-const SHARES = { prevailingMin: 0.05, prevailingMax: 0.25, downshift: 0.3, threshold: 0.5 };
-/** Shares of the tool's maximum speed. */
-const FREE_SPEED_SHARE = 0.6;
-const RUN_DOWN_SPEED_SHARE = 0.3;
+/** Relative to the target torque. */
+const TARGET_RATIOS = { prevailingMin: 0.05, prevailingMax: 0.25, downshift: 0.3, threshold: 0.5 };
+/** Relative to the tool's maximum speed. */
+const FREE_SPEED_RATIO = 0.6;
+const RUN_DOWN_SPEED_RATIO = 0.3;
 const FINAL_SPEED_RPM = 50;
 const TIMEOUT_SECONDS = 10;
 /** Under angle control, the torque maximum relative to the torque that precedes it. */
@@ -44,7 +44,7 @@ export function suggestPsetValues(
   const { ranges } = context;
   const commonValues = {
     batchCount: 0,
-    speedRpm: clampSpeed(FREE_SPEED_SHARE * ranges.speedMaxRpm, ranges),
+    speedRpm: clampSpeed(FREE_SPEED_RATIO * ranges.speedMaxRpm, ranges),
     finalSpeedRpm: clampSpeed(FINAL_SPEED_RPM, ranges),
     timeoutSeconds: TIMEOUT_SECONDS,
   };
@@ -70,7 +70,7 @@ export function suggestStepValues(
 ): ParameterValues {
   const { ranges } = context;
   const earlierSteps = steps.slice(0, steps.indexOf(step));
-  const runDownSpeedRpm = clampSpeed(RUN_DOWN_SPEED_SHARE * ranges.speedMaxRpm, ranges);
+  const runDownSpeedRpm = clampSpeed(RUN_DOWN_SPEED_RATIO * ranges.speedMaxRpm, ranges);
   const finalSpeedRpm = clampSpeed(FINAL_SPEED_RPM, ranges);
   switch (step.type) {
     case 'torque': {
@@ -144,8 +144,8 @@ function suggestTorqueControl(
   return {
     torqueMin: clampTorque(convertToNm((1 - TOLERANCE) * typedTarget, targetUnit), ranges),
     torqueMax: clampTorque(convertToNm((1 + TOLERANCE) * typedTarget, targetUnit), ranges),
-    thresholdTorque: clampTorque(SHARES.threshold * torqueTarget, ranges),
-    downshiftTorque: clampTorque(SHARES.downshift * torqueTarget, ranges),
+    thresholdTorque: clampTorque(TARGET_RATIOS.threshold * torqueTarget, ranges),
+    downshiftTorque: clampTorque(TARGET_RATIOS.downshift * torqueTarget, ranges),
   };
 }
 
@@ -159,8 +159,8 @@ function suggestAngleControl(values: ParameterValues, ranges: ToolRanges): Param
     ...suggestAngleLimits(values),
     torqueMin: clampTorque(suggestedMin, ranges),
     torqueMax: clampTorque(ANGLE_TORQUE_RATIO * torqueMin, ranges),
-    thresholdTorque: clampTorque(SHARES.threshold * torqueMin, ranges),
-    downshiftTorque: clampTorque(SHARES.downshift * torqueMin, ranges),
+    thresholdTorque: clampTorque(TARGET_RATIOS.threshold * torqueMin, ranges),
+    downshiftTorque: clampTorque(TARGET_RATIOS.downshift * torqueMin, ranges),
   };
 }
 
@@ -175,8 +175,8 @@ function suggestPrevailingTorque(
   // Downshift and threshold must stay between a typed prevailing maximum and the target.
   const prevailingMax = values.prevailingMax ?? 0;
   const margin = torqueTarget - prevailingMax;
-  const downshift = Math.max(SHARES.downshift * torqueTarget, prevailingMax + margin / 20);
-  const threshold = Math.max(SHARES.threshold * torqueTarget, prevailingMax + margin / 4);
+  const downshift = Math.max(TARGET_RATIOS.downshift * torqueTarget, prevailingMax + margin / 20);
+  const threshold = Math.max(TARGET_RATIOS.threshold * torqueTarget, prevailingMax + margin / 4);
   return {
     ...suggestTorqueControl(values, context),
     ...suggestPrevailingLimits(torqueTarget, context.ranges),
@@ -187,8 +187,8 @@ function suggestPrevailingTorque(
 
 function suggestPrevailingLimits(torqueTarget: number, ranges: ToolRanges): ParameterValues {
   return {
-    prevailingMin: clampTorque(SHARES.prevailingMin * torqueTarget, ranges),
-    prevailingMax: clampTorque(SHARES.prevailingMax * torqueTarget, ranges),
+    prevailingMin: clampTorque(TARGET_RATIOS.prevailingMin * torqueTarget, ranges),
+    prevailingMax: clampTorque(TARGET_RATIOS.prevailingMax * torqueTarget, ranges),
   };
 }
 

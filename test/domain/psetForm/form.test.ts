@@ -4,6 +4,7 @@ import { evaluateForm, hasEdits } from '@/domain/psetForm/evaluateForm';
 import { formatEntry } from '@/domain/psetForm/fieldEntry';
 import {
   changeSettings,
+  changeUnits,
   createBlankForm,
   createForm,
   deleteStep,
@@ -111,7 +112,7 @@ describe('units', () => {
           let form = typeText(startForm, 'torqueTarget', target.toFixed(1));
           const { pset } = evaluateOnCt18p(form);
           for (const laterUnit of laterUnits) {
-            form = changeSettings(form, { units: laterUnit });
+            form = changeUnits(form, laterUnit);
             expect(evaluateOnCt18p(form).pset).toEqual({ ...pset, units: laterUnit });
           }
         }
@@ -130,6 +131,15 @@ describe('units', () => {
       expect(convertFromNm(torqueTarget!.value!, units)).toBe(Number(text));
     });
     fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+
+  test('two decimals, which in·lb refuses, are accepted after a switch to N·m', () => {
+    const form = typeText(createBlankForm('Bracket', 'inlb'), 'torqueTarget', '12.25');
+
+    expect(evaluateOnCt18p(changeUnits(form, 'Nm'))).toMatchObject({
+      isValid: true,
+      pset: { torqueTarget: 12.25 },
+    });
   });
 
   test('the tool maximum as displayed in ft·lb is the tool maximum', () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { fillField, pressButton, selectRadio } from '@test/support/app';
 import { addStep, chooseStrategy, renderEditor } from '@test/support/psetEditor';
@@ -39,7 +40,18 @@ test('a revealed field stays visible once it is corrected', async () => {
   expect(screen.getByLabelText('Threshold torque')).toHaveDisplayValue('2');
 });
 
-test('words an error in the Pset’s units', async () => {
+test('selects the name on focus, without the Android prop that selects again while typing', async () => {
+  const setSelection = jest.fn();
+  Object.assign(TextInput.prototype, { setSelection });
+  await renderEditor(1);
+
+  fireEvent(screen.getByLabelText('Name'), 'focus');
+
+  expect(setSelection.mock.calls).toEqual([[0, 8]]);
+  expect(screen.getByLabelText('Name')).toHaveProp('selectTextOnFocus', false);
+});
+
+test('shows an error in the Pset’s units', async () => {
   await renderEditor(1);
   await pressButton(/^Common Settings/);
   await selectRadio('ft·lb');

@@ -44,13 +44,21 @@ test('reports a missing target only once Write is tapped', async () => {
   expect(screen.getByText('Enter a value.')).toBeVisible();
 });
 
-test('lists the changed fields and warns before overwriting the active Pset', async () => {
+test('lists the changed fields before an overwrite', async () => {
   await renderEditor(1);
 
   await fillField('Torque target', '8.25');
   await pressButton('Write');
 
   expect(screen.getByLabelText('Torque target: from 8.0 to 8.25 N·m')).toBeOnTheScreen();
+});
+
+test('warns before overwriting the active Pset', async () => {
+  await renderEditor(1);
+  await fillField('Torque target', '8.25');
+
+  await pressButton('Write');
+
   expect(screen.getByText(ACTIVE_WARNING)).toBeOnTheScreen();
 });
 

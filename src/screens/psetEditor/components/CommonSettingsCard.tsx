@@ -7,7 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { type FieldState, hasError } from '@/domain/psetForm/fieldState';
-import { changeSettings } from '@/domain/psetForm/form';
+import { changeSettings, changeUnits } from '@/domain/psetForm/form';
 import { TORQUE_UNIT_SYMBOLS, TORQUE_UNITS } from '@/domain/units';
 import { usePsetFormatters } from '@/hooks/usePsetFormatters';
 import { useEditorContext } from '@/screens/psetEditor/EditorContext';
@@ -63,7 +63,7 @@ export const CommonSettingsCard = memo(function CommonSettingsCard({
           label={t('psets:fields.units')}
           options={TORQUE_UNITS.map(value => ({ value, label: TORQUE_UNIT_SYMBOLS[value] }))}
           value={units}
-          onChange={value => updateForm(form => changeSettings(form, { units: value }))}
+          onChange={value => updateForm(form => changeUnits(form, value))}
         />
       </View>
       <View style={styles.group}>
