@@ -144,6 +144,13 @@ export default defineConfig(
         'error',
         ...PROPERTIES_MISSING_IN_HERMES.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="URL"][arguments.length=2]',
+          message: "React Native's URL class rejects some valid bases and only concatenates.",
+        },
+      ],
     },
   },
   restrictImports(['src/**'], [NATIVE_ADAPTERS, NATIVE_LIBRARIES]),
