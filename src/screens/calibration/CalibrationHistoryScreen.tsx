@@ -79,11 +79,14 @@ function RunRow({ run, onPress }: { run: CalibrationRun; onPress(): void }): Rea
 
   return (
     <ListRow
+      hasChevron
       title={formatDateTime(run.at)}
       subtitle={
         run.failureCode ? getFailureText(run.failureCode).title : t('history.factorChange', factors)
       }
-      trailing={<Tag tone={tone} icon={NOTICE_ICONS[tone]} label={t(`outcomes.${outcome}.tag`)} />}
+      titleAccessory={
+        <Tag tone={tone} icon={NOTICE_ICONS[tone]} label={t(`outcomes.${outcome}.tag`)} />
+      }
       onPress={onPress}
     />
   );
