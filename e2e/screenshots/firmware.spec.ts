@@ -149,7 +149,7 @@ captureState('firmware-installed', async app => {
   await app.waitForText('Psets unchanged');
 });
 
-captureState('firmware-changed-settings', async app => {
+captureScreen('firmware-changed-settings', async app => {
   await installFirmware(app, () => {
     const { faults } = preview.scenario.tools[0];
     faults.alterPsetOnUpgrade(3);

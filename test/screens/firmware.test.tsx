@@ -135,6 +135,19 @@ describe('an upgrade', () => {
     expect(screen.getByText('Prepare the reference')).toBeVisible();
   });
 
+  test('that changed the factor still warns on Tool Home after the snapshot is restored', async () => {
+    const { tool } = await renderCheckStep();
+    tool.faults.alterPsetOnUpgrade(1);
+    tool.faults.alterCalibrationOnUpgrade(1.05);
+    await installFirmware();
+
+    await pressButton('Restore snapshot');
+    await pressButton('Restore');
+    await pressButton('Done');
+
+    expect(screen.getByText(/The firmware upgrade changed this tool’s settings/)).toBeVisible();
+  });
+
   test('whose tool never returns ends with instructions, and then on Connect', async () => {
     const { phone } = await renderCheckStep();
     phone.usb.faults.skipEnumeration();

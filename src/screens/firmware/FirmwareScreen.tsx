@@ -19,6 +19,7 @@ export function FirmwareScreen({ navigation }: ToolScreenProps<'Firmware'>): Rea
   const info = useConnectionStore(getSessionInfo);
   const upgrade = useUpgradeStore(state => state);
   const isUnplugged = upgrade.phase === 'idle' && !info;
+  const hasFactorChange = upgrade.phase === 'succeeded' && upgrade.changes.factorChange !== null;
 
   useEffect(() => {
     if (isUnplugged) {
@@ -27,8 +28,14 @@ export function FirmwareScreen({ navigation }: ToolScreenProps<'Firmware'>): Rea
   }, [isUnplugged, navigation]);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => upgradeService.resetState()),
-    [navigation, upgradeService],
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        // Restore ends by closing this screen too. Tool Home must then still warn of the factor.
+        if (navigation.isFocused() || !hasFactorChange) {
+          upgradeService.resetState();
+        }
+      }),
+    [navigation, upgradeService, hasFactorChange],
   );
 
   switch (upgrade.phase) {

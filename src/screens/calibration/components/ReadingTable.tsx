@@ -126,7 +126,7 @@ function ReadingTableRow({
   }
 
   const errorMessage = getErrorMessage();
-  // Large text needs the row's whole width for the field, and has no column headers to show the unit.
+  // With large text the field gets its own line, so no column header shows the unit.
   const unit = isLargeText ? torqueSymbol : undefined;
   const referenceField = (
     <NumberField

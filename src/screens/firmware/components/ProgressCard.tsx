@@ -9,9 +9,11 @@ import { Measurement } from '@/components/common/Measurement';
 import { Spinner } from '@/components/common/Spinner';
 import { getSentPercent, type UpgradeJob } from '@/domain/firmware/upgradeJob';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { usePalette } from '@/theme/usePalette';
 
 const RING_SIZE = 168;
+const LARGE_TEXT_RING_SIZE = 208;
 const RING_THICKNESS = 10;
 
 interface ProgressCardProps {
@@ -26,6 +28,7 @@ export function ProgressCard({ job, activity, title, message }: ProgressCardProp
   const { t } = useTranslation('firmware');
   const { formatByteCount, formatNumber } = useFormatters();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const percent = getSentPercent(job);
 
   return (
@@ -42,7 +45,7 @@ export function ProgressCard({ job, activity, title, message }: ProgressCardProp
           // The library animates on the JavaScript thread, which the transfer needs.
           animated={false}
           progress={percent / 100}
-          size={RING_SIZE}
+          size={isLargeText ? LARGE_TEXT_RING_SIZE : RING_SIZE}
           thickness={RING_THICKNESS}
           borderWidth={0}
           strokeCap="round"
