@@ -7,6 +7,7 @@ import { ErrorState } from '@/components/common/ErrorState';
 import { QueryContent } from '@/components/common/QueryContent';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { formatResultKey, type Result } from '@/domain/result';
+import { useFormatters } from '@/hooks/useFormatters';
 
 import { HistoryItem } from './HistoryItem';
 
@@ -24,6 +25,7 @@ export function HistoryList({
   header,
   emptyState,
 }: HistoryListProps): ReactElement {
+  const { formatTimeWithSeconds } = useFormatters();
   const results = history.data ?? [];
   return (
     <ScreenList
@@ -33,6 +35,7 @@ export function HistoryList({
         <HistoryItem
           toolSerial={toolSerial}
           result={item}
+          formatTime={formatTimeWithSeconds}
           newerResult={results[index - 1]}
           olderResult={results[index + 1]}
         />

@@ -1,49 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
-import { ListCardItem } from '@/components/common/ListCard';
 import { Touchable } from '@/components/common/Touchable';
-import { ResultStatusTag } from '@/components/result/ResultStatusTag';
-import { ResultSummary } from '@/components/result/ResultSummary';
 import type { Result } from '@/domain/result';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useResultTexts } from '@/hooks/useResultTexts';
 import type { ToolNavigation } from '@/navigation/routes';
+
+import { ResultStatusTag } from './ResultStatusTag';
+import { ResultSummary } from './ResultSummary';
 
 interface ResultRowProps {
   toolSerial: string;
   result: Result;
-  showsDay?: boolean;
-  isFirst: boolean;
-  isLast: boolean;
+  formatTime(at: number): string;
 }
 
-/** One row of a virtualised card of results. It opens the result's detail. */
+/** A list row that opens the result's detail. */
 export const ResultRow = memo(function ResultRow({
   toolSerial,
   result,
-  showsDay = false,
-  isFirst,
-  isLast,
+  formatTime,
 }: ResultRowProps): ReactElement {
   const navigation = useNavigation<ToolNavigation>();
-  const { formatTimeWithSeconds } = useFormatters();
-  const { formatDayAndTime } = useResultTexts();
-  const { counterEpoch, cycleNumber, at } = result;
+  const { counterEpoch, cycleNumber } = result;
 
   return (
-    <ListCardItem isFirst={isFirst} isLast={isLast}>
-      <Touchable
-        onPress={() =>
-          navigation.navigate('ResultDetail', { toolSerial, counterEpoch, cycleNumber })
-        }
-      >
-        <ResultSummary
-          result={result}
-          time={showsDay ? formatDayAndTime(at) : formatTimeWithSeconds(at)}
-          statusTag={<ResultStatusTag status={result.status} />}
-        />
-      </Touchable>
-    </ListCardItem>
+    <Touchable
+      onPress={() => navigation.navigate('ResultDetail', { toolSerial, counterEpoch, cycleNumber })}
+    >
+      <ResultSummary
+        result={result}
+        time={formatTime(result.at)}
+        statusTag={<ResultStatusTag status={result.status} />}
+      />
+    </Touchable>
   );
 });

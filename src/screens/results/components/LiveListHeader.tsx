@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +16,6 @@ interface LiveListHeaderProps {
 
 export function LiveListHeader({ toolSerial, results }: LiveListHeaderProps): ReactElement {
   const { t } = useTranslation('results');
-  const navigation = useNavigation<ToolNavigation>();
   const nokCount = countNokResults(results);
 
   return (
@@ -27,15 +26,25 @@ export function LiveListHeader({ toolSerial, results }: LiveListHeaderProps): Re
           {t('live.counts', { okCount: results.length - nokCount, nokCount })}
         </AppText>
       </View>
-      <Button
-        variant="text"
-        icon="history"
-        label={t('history.title')}
-        onPress={() => navigation.navigate('ResultHistory', { toolSerial })}
-      />
+      <HistoryButton toolSerial={toolSerial} />
     </View>
   );
 }
+
+const HistoryButton = memo(function HistoryButton({
+  toolSerial,
+}: Pick<LiveListHeaderProps, 'toolSerial'>): ReactElement {
+  const { t } = useTranslation('results');
+  const navigation = useNavigation<ToolNavigation>();
+  return (
+    <Button
+      variant="text"
+      icon="history"
+      label={t('history.title')}
+      onPress={() => navigation.navigate('ResultHistory', { toolSerial })}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -6 },

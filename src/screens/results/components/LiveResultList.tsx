@@ -1,13 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isToday } from 'date-fns/isToday';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 
+import { ListCardItem } from '@/components/common/ListCard';
 import { ScreenList } from '@/components/layout/ScreenList';
 import { RecordingNotice } from '@/components/result/RecordingNotice';
 import { ResultRow } from '@/components/result/ResultRow';
 import type { ToolPset } from '@/domain/pset';
 import { formatResultKey } from '@/domain/result';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useLiveResults } from '@/hooks/useLiveResults';
+import { useResultTexts } from '@/hooks/useResultTexts';
 
 import { LiveListHeader } from './LiveListHeader';
 import { LiveNotices } from './LiveNotices';
@@ -28,8 +31,14 @@ export const LiveResultList = memo(function LiveResultList({
   activePset,
   isPaused,
 }: LiveResultListProps): ReactElement {
+  const { formatTimeWithSeconds } = useFormatters();
+  const { formatDayAndTime } = useResultTexts();
   const results = useLiveResults(useIsFocused() && !isPaused);
   const [latestResult] = results;
+  const formatTime = useCallback(
+    (at: number) => (isToday(at) ? formatTimeWithSeconds(at) : formatDayAndTime(at)),
+    [formatDayAndTime, formatTimeWithSeconds],
+  );
 
   return (
     <>
@@ -41,13 +50,9 @@ export const LiveResultList = memo(function LiveResultList({
         initialNumToRender={6}
         keyExtractor={formatResultKey}
         renderItem={({ item, index }) => (
-          <ResultRow
-            toolSerial={toolSerial}
-            result={item}
-            showsDay={!isToday(item.at)}
-            isFirst={index === 0}
-            isLast={index === results.length - 1}
-          />
+          <ListCardItem isFirst={index === 0} isLast={index === results.length - 1}>
+            <ResultRow toolSerial={toolSerial} result={item} formatTime={formatTime} />
+          </ListCardItem>
         )}
         ListEmptyComponent={LivePlaceholder}
         header={
