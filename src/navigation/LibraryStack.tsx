@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { BackupDetailScreen } from '@/screens/clone/BackupDetailScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { LibraryViewProvider } from '@/screens/library/LibraryViewProvider';
 import { VirtualPsetEditorScreen } from '@/screens/psetEditor/VirtualPsetEditorScreen';
 
 import { ListRoute } from './ListRoute';
@@ -15,11 +16,13 @@ const LIST_PANES = { Library: <LibraryScreen /> };
 
 export function LibraryStack(): ReactElement {
   return (
-    <Stack.Navigator {...createStackProps(LIST_PANES)}>
-      <Stack.Screen name="Library" component={LibraryRoute} />
-      <Stack.Screen name="VirtualPsetEditor" component={VirtualPsetEditorScreen} />
-      <Stack.Screen name="BackupDetail" component={BackupDetailScreen} />
-    </Stack.Navigator>
+    <LibraryViewProvider>
+      <Stack.Navigator {...createStackProps(LIST_PANES)}>
+        <Stack.Screen name="Library" component={LibraryRoute} />
+        <Stack.Screen name="VirtualPsetEditor" component={VirtualPsetEditorScreen} />
+        <Stack.Screen name="BackupDetail" component={BackupDetailScreen} />
+      </Stack.Navigator>
+    </LibraryViewProvider>
   );
 }
 

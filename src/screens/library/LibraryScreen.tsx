@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/common/Chip';
@@ -17,14 +17,14 @@ import { LibraryListItem } from './components/LibraryListItem';
 import { NewPsetButton, NewPsetButtonSpacer } from './components/NewPsetButton';
 import { SelectionBar } from './components/SelectionBar';
 import { VirtualDraftBanners } from './components/VirtualDraftBanners';
-import { LIBRARY_FILTERS, type LibraryFilter, useLibraryItems } from './useLibraryItems';
+import { useLibraryView } from './LibraryViewProvider';
+import { LIBRARY_FILTERS, useLibraryItems } from './useLibraryItems';
 import { usePsetSelection } from './usePsetSelection';
 import { useVirtualPsetMenu } from './useVirtualPsetMenu';
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation('library');
-  const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<LibraryFilter>('all');
+  const [{ searchText, filter }, updateView] = useLibraryView();
   const selection = usePsetSelection();
   const menu = useVirtualPsetMenu();
   const importFile = useImportFile();
@@ -36,8 +36,7 @@ export function LibraryScreen(): ReactElement {
   const hasControls = isSearching || matchCounts.all > 0;
 
   function showAllItems(): void {
-    setSearchText('');
-    setFilter('all');
+    updateView({ searchText: '', filter: 'all' });
   }
 
   const emptyState = isSearching ? (
@@ -74,7 +73,7 @@ export function LibraryScreen(): ReactElement {
               <SearchField
                 placeholder={t('search')}
                 value={searchText}
-                onChangeText={setSearchText}
+                onChangeText={text => updateView({ searchText: text })}
               />
             )}
             {hasControls && !selection.isActive && (
@@ -84,7 +83,7 @@ export function LibraryScreen(): ReactElement {
                     key={option}
                     label={t(`filters.${option}`, { total: matchCounts[option] })}
                     isSelected={option === filter}
-                    onPress={() => setFilter(option)}
+                    onPress={() => updateView({ filter: option })}
                   />
                 ))}
               </ChipRow>

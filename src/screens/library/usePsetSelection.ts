@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
+
+import { useLibraryView } from './LibraryViewProvider';
 
 /** The virtual Psets chosen for one shared file. A search does not change it. */
 export interface PsetSelection {
@@ -14,7 +16,7 @@ export interface PsetSelection {
 
 export function usePsetSelection(): PsetSelection {
   const navigation = useNavigation();
-  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+  const [{ selection }, updateView] = useLibraryView();
   const isActive = selection !== null;
   const selectedIds = selection ?? new Set<string>();
 
@@ -25,18 +27,19 @@ export function usePsetSelection(): PsetSelection {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       const isHandled = navigation.isFocused();
       if (isHandled) {
-        setSelection(null);
+        updateView({ selection: null });
       }
       return isHandled;
     });
     return () => subscription.remove();
-  }, [isActive, navigation]);
+  }, [isActive, navigation, updateView]);
 
   return {
     isActive,
     selectedIds,
-    selectIds: ids => setSelection(new Set([...selectedIds, ...ids])),
-    deselectIds: ids => setSelection(new Set([...selectedIds].filter(id => !ids.includes(id)))),
-    endSelection: () => setSelection(null),
+    selectIds: ids => updateView({ selection: new Set([...selectedIds, ...ids]) }),
+    deselectIds: ids =>
+      updateView({ selection: new Set([...selectedIds].filter(id => !ids.includes(id))) }),
+    endSelection: () => updateView({ selection: null }),
   };
 }
