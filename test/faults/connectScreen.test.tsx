@@ -17,9 +17,9 @@ import { openSlot, renderEditor } from '@test/support/psetEditor';
 async function renderWithFault(injectFault: (faults: UsbFaults) => void) {
   const phone = await FakePhone.create();
   const tool = new SimulatedTool();
-  phone.usb.attachTool(tool, { hasPermission: false });
   injectFault(phone.usb.faults);
   await renderApp(phone);
+  await runExternalEvent(() => phone.usb.attachTool(tool, { hasPermission: false }));
   return { phone, tool };
 }
 

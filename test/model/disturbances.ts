@@ -21,7 +21,7 @@ export const TOOL_FAULTS = {
   },
 };
 
-/** Each occurs at any SQL statement or request of the operation, or just before it starts. */
+/** Each can follow any SQL statement or request of the operation, or precede it. */
 export const INTERRUPTIONS = {
   unplug: ({ system, tool }: Target) => system.phone.usb.detachTool(tool),
   replug: ({ system, tool }: Target) => system.connectTool(tool),
