@@ -5,6 +5,8 @@ import type { JointFault } from '@dev/simulator/rundown/jointFaults';
 import type { PreviewApp } from '../support/PreviewApp';
 import { captureScreen, captureState } from '../support/screenshots';
 
+const TREND_DELAY_MS = 1000;
+
 async function openLiveResults(app: PreviewApp) {
   await app.openConnectedApp();
   await app.pressButton(/^Live Results/);
@@ -40,11 +42,13 @@ captureScreen('live-results', async app => {
   await runRundown(app, 'trigger_released');
   await runRundown(app);
   await runRundown(app);
+  await app.page.waitForTimeout(TREND_DELAY_MS);
 });
 
 captureScreen('live-results-nok', async app => {
   await openLiveResults(app);
   await runRundown(app, 'seized_thread');
+  await app.page.waitForTimeout(TREND_DELAY_MS);
 });
 
 captureState('live-results-paused', async app => {

@@ -52,6 +52,7 @@ export function LimitBar({ min, max, target, marker, labels }: LimitBarProps): R
             variant="caption"
             color="secondaryText"
             align="center"
+            maxFontSizeMultiplier={1.4}
             style={styles.label}
           >
             {label}

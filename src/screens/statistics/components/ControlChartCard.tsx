@@ -145,6 +145,6 @@ function LegendRow({ icon, color, label }: LegendRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   legend: { gap: 4 },
-  legendRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  legendRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   legendLabel: { flex: 1 },
 });
