@@ -116,7 +116,7 @@ captureState('import-error', async app => {
 
 captureState('import-saving', async app => {
   await openEmptyLibrary(app, () => {
-    preview.platform.database.faults.stallingPattern = /INTO virtual_psets/;
+    preview.platform.database.faults.stallingPattern = /^BEGIN/;
   });
   await previewHingeFile(app);
   await app.pressButton('Add to Library');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -109,11 +110,14 @@ function VirtualEditor({
 }
 
 function UnavailableEditor(emptyStateProps: ComponentProps<typeof EmptyState>): ReactElement {
-  const { t } = useTranslation('psetEditor');
+  const { t } = useTranslation(['psetEditor', 'common']);
+  const navigation = useNavigation();
   return (
     <Screen header={<ScreenHeader title={t('virtualTitle')} />}>
       <ScreenScrollView>
-        <EmptyState {...emptyStateProps} />
+        <EmptyState {...emptyStateProps}>
+          <Button variant="secondary" label={t('common:close')} onPress={navigation.goBack} />
+        </EmptyState>
       </ScreenScrollView>
     </Screen>
   );

@@ -24,6 +24,8 @@ interface ProfileDrawingProps {
   segments: ProfileSegment[];
   /** One below each segment. */
   labels: string[];
+  /** Shortens a label that is wider than its segment. Not for labels that hold values. */
+  isLabelTruncated?: boolean;
   /** For screen readers. */
   summary: string;
 }
@@ -32,6 +34,7 @@ interface ProfileDrawingProps {
 export const ProfileDrawing = memo(function ProfileDrawing({
   segments,
   labels,
+  isLabelTruncated = false,
   summary,
 }: ProfileDrawingProps): ReactElement {
   const { width, onLayout } = useLayoutWidth();
@@ -48,6 +51,7 @@ export const ProfileDrawing = memo(function ProfileDrawing({
             color="secondaryText"
             align="center"
             maxFontSizeMultiplier={1.3}
+            numberOfLines={isLabelTruncated ? 1 : undefined}
             style={{ flex: end - start }}
           >
             {labels[index]}

@@ -29,6 +29,7 @@ export function StepProfile({ steps }: { steps: StepValues[] }): ReactElement {
     <ProfileDrawing
       segments={createProfile(steps)}
       labels={labels}
+      isLabelTruncated
       summary={t('profile.stepSummary', { targets: targets.join('; ') })}
     />
   );
