@@ -42,9 +42,11 @@ export function ExpandableCard({
         title={title}
         subtitle={summary}
         trailing={
-          <View style={styles.trailing}>
+          <View style={[styles.trailing, isLargeText && styles.fullWidth]}>
             {trailing}
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />
+            <View style={styles.chevron}>
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />
+            </View>
           </View>
         }
         onPress={onToggle}
@@ -57,6 +59,8 @@ export function ExpandableCard({
 
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  fullWidth: { flex: 1 },
+  chevron: { marginLeft: 'auto' },
   body: {
     gap: GAP,
     paddingHorizontal: SCREEN_MARGIN,
