@@ -67,3 +67,11 @@ captureScreen('connect-unsupported', async app => {
 });
 
 captureScreen('tool-home', app => app.openConnectedApp());
+
+captureState('database-unavailable', async app => {
+  await app.openApp();
+  await app.page.evaluate(() => preview.platform.database.execute('PRAGMA user_version = 999'));
+  await app.page.waitForFunction(() => !preview.storage.hasUnsavedValues());
+  await app.page.reload();
+  await app.waitForText('Your records need a newer Snugpoint');
+});
