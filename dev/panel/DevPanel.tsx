@@ -14,7 +14,7 @@ const RENDER_INTERVAL_MS = 100;
 
 interface DevPanelProps {
   scenario: Scenario;
-  /** Further `PanelSection`s, shown first. */
+  /** Further `PanelSection`s. */
   children?: ReactNode;
 }
 
@@ -37,9 +37,9 @@ export function DevPanel({ scenario, children }: DevPanelProps): ReactElement {
 
   return (
     <View style={styles.sections}>
-      {children}
       <ToolSection scenario={scenario} tool={tool} onSelectTool={selectTool} />
       <RundownSection tool={tool} />
+      {children}
       <ToolStateSection usb={usb} tool={tool} />
       <LinkFaultSection usb={usb} tool={tool} />
     </View>

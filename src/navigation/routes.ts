@@ -113,7 +113,6 @@ export type LibraryScreenProps<Name extends keyof LibraryStackParamList> = TabSt
 export type RootNavigation = RootScreenProps<'Tabs'>['navigation'];
 export type ToolNavigation = ToolScreenProps<'ToolStart'>['navigation'];
 export type LibraryNavigation = LibraryScreenProps<'Library'>['navigation'];
-export type ErrorsNavigation = TabStackScreenProps<ErrorsStackParamList, 'Errors'>['navigation'];
 export type SettingsNavigation = TabStackScreenProps<
   SettingsStackParamList,
   'Settings'

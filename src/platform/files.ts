@@ -71,7 +71,7 @@ export interface IncomingFiles {
   onFileOpened(listener: (file: ExternalFile) => void): Unsubscribe;
 }
 
-export interface SharedFile {
+interface SharedFile {
   /** Must be inside `FileStore.cacheDirectory`. */
   path: string;
   mimeType: string;

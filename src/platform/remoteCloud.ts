@@ -22,7 +22,17 @@ export function createRemoteCloud(serverUrl: string): Cloud {
         reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
       });
       socket.on('catalogue_changed', listener);
-      return () => socket.disconnect();
+      // Socket.IO reconnects after a lost connection, but not after the server has refused one.
+      let retryTimer: ReturnType<typeof setTimeout> | undefined;
+      socket.on('connect_error', error => {
+        if (error.message === 'service_unavailable') {
+          retryTimer = setTimeout(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);
+        }
+      });
+      return () => {
+        clearTimeout(retryTimer);
+        socket.disconnect();
+      };
     },
   };
 }

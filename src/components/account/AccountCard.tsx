@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BrandSurface } from '@/components/brand/BrandSurface';
 import { Icon } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { GAP, RADII, SCREEN_MARGIN } from '@/theme/metrics';
 import { BRAND_PALETTE } from '@/theme/palettes';
 
@@ -21,6 +22,7 @@ export function AccountCard({
   onPress,
   children,
 }: AccountCardProps): ReactElement {
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <BrandSurface style={styles.card}>
       <ListRow
@@ -29,9 +31,11 @@ export function AccountCard({
         hasChevron={onPress !== undefined}
         onPress={onPress}
         leading={
-          <View style={styles.avatar}>
-            <Icon name="account-outline" size={24} />
-          </View>
+          !isNarrowLayout && (
+            <View style={styles.avatar}>
+              <Icon name="account-outline" size={24} />
+            </View>
+          )
         }
       />
       {children && <View style={styles.content}>{children}</View>}

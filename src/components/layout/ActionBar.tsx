@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { GAP, SCREEN_MARGIN } from '@/theme/metrics';
+import { GAP } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
+
+import { SCREEN_CONTENT_STYLE } from './screenContentStyle';
 
 /** The screen's main buttons, above the keyboard and the bottom inset. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
@@ -13,13 +15,15 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const padding = {
-    paddingLeft: SCREEN_MARGIN + insets.left,
-    paddingRight: SCREEN_MARGIN + insets.right,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
     paddingBottom: GAP + (isKeyboardVisible ? 0 : insets.bottom),
   };
   return (
     <View style={[styles.bar, padding]}>
-      <ButtonRow>{children}</ButtonRow>
+      <View style={styles.content}>
+        <ButtonRow>{children}</ButtonRow>
+      </View>
     </View>
   );
 }
@@ -31,4 +35,5 @@ const useStyles = createStylesHook(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  content: { ...SCREEN_CONTENT_STYLE, paddingTop: 0, paddingBottom: 0 },
 }));

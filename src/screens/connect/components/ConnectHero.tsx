@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { DotGrid } from '@/components/brand/DotGrid';
@@ -10,8 +11,10 @@ import { usePalette } from '@/theme/usePalette';
 
 const SCALE = 0.82;
 /** The cable shares the artwork's coordinates, and is long enough to leave the widest screen. */
-const CABLE_CANVAS_WIDTH = 700;
+const CABLE_CANVAS_WIDTH = 1100;
 const UNPLUGGED_OFFSET = 52;
+/** In a lower window, such as a phone in landscape, the artwork would push the status out of view. */
+const MIN_HEIGHT_FOR_ARTWORK = 480;
 
 interface ConnectHeroProps {
   title: string;
@@ -26,20 +29,23 @@ export function ConnectHero({
   isPluggedIn,
   hasFailed = false,
 }: ConnectHeroProps): ReactElement {
+  const hasRoomForArtwork = useSafeAreaFrame().height >= MIN_HEIGHT_FOR_ARTWORK;
   const isToolOn = isPluggedIn && !hasFailed;
   return (
     <View>
-      <View aria-hidden style={styles.scene}>
-        <DotGrid hasFadedEdges />
-        <View style={styles.artwork}>
-          <View style={styles.cable}>
-            <UsbCable isPluggedIn={isPluggedIn} />
-          </View>
-          <View style={StyleSheet.absoluteFill}>
-            <ToolArtwork isOn={isToolOn} batteryPercent={0} />
+      {hasRoomForArtwork && (
+        <View aria-hidden style={styles.scene}>
+          <DotGrid hasFadedEdges />
+          <View style={styles.artwork}>
+            <View style={styles.cable}>
+              <UsbCable isPluggedIn={isPluggedIn} />
+            </View>
+            <View style={StyleSheet.absoluteFill}>
+              <ToolArtwork isOn={isToolOn} batteryPercent={0} />
+            </View>
           </View>
         </View>
-      </View>
+      )}
       <View accessible aria-live="polite" style={styles.texts}>
         <AppText
           role="heading"
@@ -78,7 +84,7 @@ function UsbCable({ isPluggedIn }: { isPluggedIn: boolean }): ReactElement {
       )}
       <G transform={`translate(${isPluggedIn ? 0 : UNPLUGGED_OFFSET} 0)`}>
         <Path
-          d="M260 221c42 0 36-36 38-58s14-38 52-38h350"
+          d="M260 221c42 0 36-36 38-58s14-38 52-38h750"
           stroke={palette.strongBorder}
           strokeWidth={7}
         />
@@ -94,7 +100,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -SCREEN_MARGIN,
     paddingVertical: 14,
-    overflow: 'hidden',
   },
   artwork: {
     width: TOOL_ARTWORK_SIZE.width * SCALE,

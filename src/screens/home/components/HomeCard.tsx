@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { Measurement } from '@/components/common/Measurement';
 import { Touchable } from '@/components/common/Touchable';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { RADII } from '@/theme/metrics';
 import type { Tone } from '@/theme/palettes';
 import { createStylesHook, usePalette } from '@/theme/usePalette';
@@ -35,6 +36,7 @@ export function HomeCard({
   const styles = useStyles();
   const palette = usePalette();
   const isLargeText = useIsLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
   const figure = value === null ? null : `${value} ${unit ?? ''}`.trim();
 
   return (
@@ -59,7 +61,7 @@ export function HomeCard({
               unit={value === null ? undefined : unit}
             />
           </View>
-          <Icon name={icon} size={24} color={tone} />
+          {!isNarrowLayout && <Icon name={icon} size={24} color={tone} />}
         </View>
       </View>
       <AppText variant="caption" color="secondaryText">

@@ -9,12 +9,14 @@ import { Icon } from '@/components/common/Icon';
 import { getToolName } from '@/domain/tool';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { useConnectedTool } from '@/stores/useConnectionStore';
 
 export function ToolHero(): ReactElement {
   const { t } = useTranslation('home');
   const { formatDate, formatPercent } = useFormatters();
   const isLargeText = useIsLargeText();
+  const isNarrowLayout = useIsNarrowLayout();
   const tool = useConnectedTool();
   const { model, serial, firmwareVersion } = tool.info;
   const { batteryPercent } = tool.status;
@@ -25,7 +27,11 @@ export function ToolHero(): ReactElement {
       <DotGrid hasFadedEdges />
       <View style={styles.facts}>
         <View>
-          <AppText role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant={isNarrowLayout ? 'heading' : 'pageTitle'}
+            maxFontSizeMultiplier={1.4}
+          >
             {getToolName(tool)}
           </AppText>
           <AppText
