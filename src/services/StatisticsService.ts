@@ -11,7 +11,7 @@ import {
   findFailingPsets,
   type Finding,
   FINDING_PERIOD,
-  removeOnsetEvidence,
+  removeOnset,
 } from '@/domain/analysis/findings';
 import {
   getRevisionKey,
@@ -125,7 +125,7 @@ export class StatisticsService {
     const findings = findFailingPsets(await listRevisions(database, toolSerial, bounds), days);
     // Results are fetched newest first, so the real onset may be among those still missing.
     return isFetchingResults
-      ? { today: null, findings: findings.map(removeOnsetEvidence) }
+      ? { today: null, findings: findings.map(removeOnset) }
       : { today: countOutcomes(days.at(-1)?.totals ?? []), findings };
   }
 

@@ -37,8 +37,8 @@ export interface Finding {
   status: NokStatus;
   /** Null for a tool error. */
   quantity: MeasuredQuantity | null;
-  /** The local midnight that starts the first affected day. */
-  onsetAt: number;
+  /** The local midnight that starts the first affected day. Null after `removeOnset`. */
+  onsetAt: number | null;
   sinceOnset: OutcomeCounts;
   /** Null if the results show no healthy time, so that the failures may predate `onsetAt`. */
   beforeOnset: OutcomeCounts | null;
@@ -60,9 +60,9 @@ export function findFailingPsets(revisions: Revision[], days: DayTotals[]): Find
     .sort((first, second) => second.sinceOnset.nokCount - first.sinceOnset.nokCount);
 }
 
-/** Reduces the finding's claim to "failing since at least `onsetAt`". */
-export function removeOnsetEvidence(finding: Finding): Finding {
-  return { ...finding, beforeOnset: null, meanShift: null };
+/** For an incomplete history, which shows that a Pset fails but not since when. */
+export function removeOnset(finding: Finding): Finding {
+  return { ...finding, onsetAt: null, beforeOnset: null, meanShift: null };
 }
 
 function examineRevision(revision: Revision, days: DayTotals[]): Finding | null {

@@ -55,7 +55,7 @@ export function PsetStatisticsScreen({ route }: ToolScreenProps<'PsetStatistics'
           scope={overview.scope}
           revision={revision}
           quantity={tab}
-          onsetAt={finding?.beforeOnset ? finding.onsetAt : undefined}
+          onsetAt={finding?.beforeOnset ? finding.onsetAt : null}
         />
       </ScreenScrollView>
     );

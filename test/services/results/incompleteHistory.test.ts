@@ -35,12 +35,12 @@ describe('while missed results are being fetched', () => {
     expect((await services.statisticsService.loadHealth(TOOL_SERIAL)).today).toBeNull();
   });
 
-  test('a finding claims no healthy time before it', async () => {
+  test('a finding names no first day', async () => {
     const { memory } = createScenario('default').tools[0];
     const { services } = await connectAndFetch(new SimulatedTool({ memory }), 8000);
 
     expect((await services.statisticsService.loadHealth(TOOL_SERIAL)).findings).toMatchObject([
-      { revision: { psetSlot: 2 }, beforeOnset: null, meanShift: null },
+      { revision: { psetSlot: 2 }, onsetAt: null, beforeOnset: null, meanShift: null },
     ]);
   });
 

@@ -24,7 +24,7 @@ interface ControlChartCardProps {
   sample: SampleAnalysis;
   times: number[];
   calibrationTimes: number[];
-  onsetAt: number | undefined;
+  onsetAt: number | null;
 }
 
 export function ControlChartCard({
@@ -67,7 +67,7 @@ export function ControlChartCard({
     color: 'ok',
     label: t('calibration', { time: formatDateTime(at) }),
   }));
-  if (onsetAt !== undefined) {
+  if (onsetAt !== null) {
     const label = t('onset', { day: formatWeekdayAndDate(onsetAt) });
     events.unshift({ at: onsetAt, color: 'text', label });
   }

@@ -65,13 +65,12 @@ function useSummarizeFinding(): (finding: Finding) => { title: string; message: 
     if (beforeOnset) {
       sentences.push(t('finding.before', { ...beforeOnset }));
     }
-    return {
-      title: t(beforeOnset ? 'finding.title' : 'finding.titleWithoutOnset', {
-        slot: revision.psetSlot,
-        name: revision.psetName,
-        day: formatWeekdayAndDate(onsetAt),
-      }),
-      message: sentences.join(' '),
-    };
+    const pset = { slot: revision.psetSlot, name: revision.psetName };
+    const datedTitleKey = beforeOnset ? 'finding.title' : 'finding.titleWithoutOnset';
+    const title =
+      onsetAt === null
+        ? t('finding.titleWithoutDay', pset)
+        : t(datedTitleKey, { ...pset, day: formatWeekdayAndDate(onsetAt) });
+    return { title, message: sentences.join(' ') };
   };
 }

@@ -16,7 +16,7 @@ interface RevisionChartsProps {
   revision: Revision;
   quantity: MeasuredQuantity;
   /** The start of a finding, which the control chart marks if it is within `scope`. */
-  onsetAt?: number;
+  onsetAt?: number | null;
   isControlChartFirst?: boolean;
 }
 
@@ -24,12 +24,12 @@ export const RevisionCharts = memo(function RevisionCharts({
   scope,
   revision,
   quantity,
-  onsetAt,
+  onsetAt = null,
   isControlChartFirst = false,
 }: RevisionChartsProps): ReactElement {
   const { t } = useTranslation('statistics');
   const analysisQuery = useRevisionAnalysis(scope, revision, quantity);
-  const isOnsetInScope = onsetAt !== undefined && onsetAt >= scope.startAt && onsetAt < scope.endAt;
+  const isOnsetInScope = onsetAt !== null && onsetAt >= scope.startAt && onsetAt < scope.endAt;
 
   return (
     <QueryContent query={analysisQuery}>
@@ -48,7 +48,7 @@ export const RevisionCharts = memo(function RevisionCharts({
               sample={sample}
               times={times}
               calibrationTimes={calibrationTimes}
-              onsetAt={isOnsetInScope ? onsetAt : undefined}
+              onsetAt={isOnsetInScope ? onsetAt : null}
             />
             {isControlChartFirst && distributionCard}
           </>

@@ -68,7 +68,7 @@ const useStyles = createStylesHook(palette => ({
     alignItems: 'center',
     alignContent: 'center',
     columnGap: 6,
-    paddingVertical: 4,
+    paddingVertical: 6,
   },
   button: { marginHorizontal: -SCREEN_MARGIN, paddingLeft: SCREEN_MARGIN, paddingRight: 10 },
   texts: { width: '42%' },
