@@ -89,10 +89,7 @@ class SequenceRunner {
     for (const toolIndex of this.usedToolIndexes) {
       const tool = system.tools[toolIndex]!;
       await runTimersUntilSettled(system.connectTool(tool));
-      if (tool.memory.mode === 'bootloader') {
-        await this.runStep(createStep({ operation: 'upgrade', toolIndex }));
-      }
-      expect(tool.memory.mode).toBe('application');
+      await this.recoverFromBootloader(toolIndex);
       await checkResults(system, tool);
       await checkBackups(system, tool);
       await checkCalibrationRuns(system, tool, await readAuditEntries(system.phone));
@@ -100,6 +97,15 @@ class SequenceRunner {
     this.checkDrafts();
     expect(system.unexpectedErrors).toEqual([]);
     return checkAuditLog(this.attempts, await readAuditEntries(system.phone));
+  }
+
+  /** The first attempt may resume a corrupt image, which the tool then discards. */
+  private async recoverFromBootloader(toolIndex: number) {
+    const { memory } = this.system.tools[toolIndex]!;
+    for (let attemptCount = 0; attemptCount < 2 && memory.mode === 'bootloader'; attemptCount++) {
+      await this.runStep(createStep({ operation: 'upgrade', toolIndex }));
+    }
+    expect(memory.mode).toBe('application');
   }
 
   private async attemptWrite(tool: ObservedTool, step: Step) {
