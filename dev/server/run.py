@@ -26,10 +26,19 @@ WORKER_ARGUMENTS = ["-m", "celery", "--quiet", "--app=snugpoint_server.worker", 
 STOP_TIMEOUT_SECONDS = 10
 
 
+def block_sigint() -> None:
+    """Make `stop_process` the only source of a child's shutdown signal.
+
+    On Ctrl-C, the terminal and `concurrently` each send SIGINT to every descendant process, and a
+    repeated signal interrupts the shutdown of Gunicorn and Celery.
+    """
+    signal.pthread_sigmask(signal.SIG_BLOCK, [signal.SIGINT])
+
+
 @asynccontextmanager
 async def run_python(arguments: list[str], environment: dict[str, str]) -> AsyncIterator[Process]:
     process = await asyncio.create_subprocess_exec(
-        sys.executable, *arguments, cwd=SERVER_DIRECTORY, env=environment
+        sys.executable, *arguments, cwd=SERVER_DIRECTORY, env=environment, preexec_fn=block_sigint
     )
     try:
         yield process
@@ -97,4 +106,5 @@ def main() -> None:
 
 
 if __name__ == "__main__":
-    main()
+    with suppress(KeyboardInterrupt):
+        main()
