@@ -5,6 +5,7 @@ import socket
 from urllib.parse import urlsplit
 
 import psycopg
+from psycopg.errors import InsufficientPrivilege
 from psycopg.sql import SQL, Identifier
 from redis import Redis, RedisError
 
@@ -40,7 +41,17 @@ def prepare_storage(settings: Settings, *, should_reset: bool) -> None:
                 redis.delete(key)
             shutil.rmtree(settings.output_directory, ignore_errors=True)
         if not postgres.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
-            postgres.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+            create_database(postgres, name)
+
+
+def create_database(postgres: psycopg.Connection, name: str) -> None:
+    try:
+        postgres.execute(SQL("CREATE DATABASE {}").format(Identifier(name)))
+    except InsufficientPrivilege:
+        raise StartupError(
+            f"The PostgreSQL role {postgres.info.user} cannot create the database {name}."
+            " Grant it CREATEDB or set SNUGPOINT_DATABASE_URL."
+        ) from None
 
 
 def connect_postgres(settings: Settings) -> psycopg.Connection:
@@ -70,5 +81,6 @@ def create_connection_error(service_name: str, url: str, variable: str) -> Start
     # Discard everything up to the last "@", which also covers a password with unescaped characters.
     address = urlsplit("//" + url.partition("//")[2].rpartition("@")[2]).netloc or "a local socket"
     return StartupError(
-        f"Cannot connect to {service_name} at {address}. Start it or set {variable}."
+        f"Cannot connect to {service_name} at {address}."
+        f" Start it, or set {variable} to its address and credentials."
     )
