@@ -7,7 +7,7 @@ from typing import Any, NoReturn, ParamSpec, TypeVar
 
 import flask_smorest
 import gevent
-from flask import Flask, Request, request
+from flask import Flask, Request, Response, request
 from marshmallow import Schema, ValidationError
 from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import BadRequest
@@ -54,6 +54,12 @@ class Api(flask_smorest.Api):
         self.spec.components.security_scheme(
             "bearerToken", {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}
         )
+
+
+def disable_caching(response: Response) -> Response:
+    """Keep access tokens and catalogue replies out of a phone's HTTP cache, and a proxy's."""
+    response.cache_control.no_store = True
+    return response
 
 
 def limit_body_size(

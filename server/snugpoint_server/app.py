@@ -7,7 +7,7 @@ from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from snugpoint_server import health
-from snugpoint_server.api import Api
+from snugpoint_server.api import Api, disable_caching
 from snugpoint_server.auth import routes as auth_routes
 from snugpoint_server.auth.commands import publishers_cli
 from snugpoint_server.config import load_config
@@ -33,6 +33,7 @@ def create_app(environment: Mapping[str, str] = os.environ) -> Flask:
     api.register_blueprint(health.blueprint)
     api.spec.components.schema("CatalogueChange", schema=CatalogueChangeSchema)
     register_error_handlers(app)
+    app.after_request(disable_caching)
 
     app.cli.add_command(publishers_cli)
     app.cli.add_command(error_codes_cli)
