@@ -39,7 +39,8 @@ export class AccountService {
     const accountJson = await keyValueStore.getItem(ACCOUNT_KEY);
     const account = accountSchema.safeParse(JSON.parse(accountJson ?? 'null')).data ?? null;
     // The iOS keychain survives an uninstall, so a token without an account is ignored.
-    const accessToken = account && (await secureStore.getSecret(ACCESS_TOKEN_KEY));
+    const hasSession = account !== null && account.expiresAt > Date.now();
+    const accessToken = hasSession ? await secureStore.getSecret(ACCESS_TOKEN_KEY) : null;
     const emailText = account?.email ?? '';
     return new AccountService(context, { account, accessToken, emailText, codeRequest: null });
   }

@@ -18,6 +18,18 @@ test('stays signed in after a restart', async () => {
   expect(await syncService.syncCatalogues()).toBe(true);
 });
 
+test('a restart after the token has expired ends the session and keeps the address', async () => {
+  const { phone } = await startSignedInServices();
+  jest.setSystemTime(Date.UTC(2027, 1, 9));
+
+  const { accountService } = await startServices(phone);
+
+  expect(accountService.store.getState()).toMatchObject({
+    account: { email: 'technician@example.com' },
+    accessToken: null,
+  });
+});
+
 test('ignores a token that an earlier installation left in the keystore', async () => {
   const { phone } = await startSignedInServices();
   phone.storedItems.clear();
@@ -69,13 +81,20 @@ test.each([
   expect(services.accountService.getAuthorizationHeaders(url)).toEqual({});
 });
 
-test('sign-out revokes the token and closes the socket', async () => {
+test('sign-out revokes the token', async () => {
   const { phone, services } = await startSignedInServices();
 
   await services.accountService.signOut();
   await jest.advanceTimersByTimeAsync(0);
 
   expect(phone.cloud.server.accessTokens.size).toBe(0);
+});
+
+test('sign-out closes the socket', async () => {
+  const { phone, services } = await startSignedInServices();
+
+  await services.accountService.signOut();
+
   expect(phone.cloud.server.socketListeners.size).toBe(0);
 });
 
