@@ -23,6 +23,10 @@ function enterCode(code = getMailedCode(phone)) {
   return fillField('Six-digit code', code);
 }
 
+function getWrongCode() {
+  return getMailedCode(phone) === '000000' ? '000001' : '000000';
+}
+
 describe('signing in', () => {
   beforeEach(async () => {
     phone = await FakePhone.create();
@@ -59,9 +63,30 @@ describe('signing in', () => {
   test('a wrong code is refused inline', async () => {
     await requestCode();
 
-    await enterCode(getMailedCode(phone) === '000000' ? '000001' : '000000');
+    await enterCode(getWrongCode());
 
     expect(screen.getByText('That code is wrong or has expired')).toBeVisible();
+  });
+
+  test('a seventh digit does not hide the refusal of an unchanged code', async () => {
+    await requestCode();
+    await enterCode(getWrongCode());
+
+    await enterCode(`${getWrongCode()}7`);
+
+    expect(screen.getByText('That code is wrong or has expired')).toBeVisible();
+  });
+
+  test('a late refusal is shown beside the code that was sent', async () => {
+    await requestCode();
+    phone.cloud.latencyMs = 3000;
+    await enterCode(getWrongCode());
+
+    await enterCode();
+    await advanceTime(3000);
+
+    expect(screen.getByText('That code is wrong or has expired')).toBeVisible();
+    expect(screen.getByDisplayValue(getWrongCode())).toBeVisible();
   });
 
   test('an expired code is refused inline', async () => {

@@ -58,9 +58,13 @@ export function CodeStep({ codeRequest }: { codeRequest: CodeRequest }): ReactEl
 
   function changeCode(text: string): void {
     const nextCode = normalizeSignInCode(text);
+    // The field keeps the code that is being verified, so that a rejection describes that code.
+    if (signInAction.isPending || nextCode === code) {
+      return;
+    }
     setCode(nextCode);
     clearErrors();
-    if (nextCode !== code && nextCode.length === SIGN_IN_CODE_LENGTH) {
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
       signInAction.run(nextCode);
     }
   }
