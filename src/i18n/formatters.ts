@@ -2,6 +2,7 @@ import { isToday } from 'date-fns/isToday';
 import { isYesterday } from 'date-fns/isYesterday';
 import type { i18n } from 'i18next';
 
+import { FACTOR_FRACTION_DIGITS } from '@/domain/calibration';
 import {
   convertFromNm,
   TORQUE_FRACTION_DIGITS,
@@ -25,6 +26,8 @@ export interface Formatters {
   formatMeasuredTorque(torqueNm: number): string;
   /** 47° or 47.5°. */
   formatAngle(degrees: number): string;
+  /** A calibration factor, always with all its decimals: 1.0040. */
+  formatFactor(factor: number): string;
   formatNumber(value: number, minFractionDigits?: number, maxFractionDigits?: number): string;
   /** 0.984 with one digit is 98.4%. */
   formatPercent(ratio: number, fractionDigits?: number): string;
@@ -94,6 +97,7 @@ export function createFormatters({ language, t }: i18n, torqueUnit: TorqueUnit):
     formatMeasuredTorque: torqueNm =>
       formatNumber(convertFromNm(torqueNm, torqueUnit), torqueDigits),
     formatAngle: degrees => `${formatNumber(degrees, 0, 1)}°`,
+    formatFactor: factor => formatNumber(factor, FACTOR_FRACTION_DIGITS),
     formatNumber,
     formatPercent: (ratio, digits) => t('percent', { value: formatNumber(ratio * 100, digits) }),
     formatByteCount,

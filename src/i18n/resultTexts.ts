@@ -7,6 +7,7 @@ import {
   type MeasuredQuantity,
   measureViolation,
 } from '@/domain/results/limits';
+import { convertFromNm, NM_PER_UNIT } from '@/domain/units';
 
 import type { Formatters } from './formatters';
 
@@ -27,7 +28,7 @@ export interface ResultTexts {
 }
 
 export function createResultTexts(t: TFunction<'results'>, formatters: Formatters): ResultTexts {
-  const { formatAngle, formatMeasuredTorque, formatTorque, torqueSymbol } = formatters;
+  const { formatAngle, formatMeasuredTorque, formatTorque, torqueSymbol, torqueUnit } = formatters;
 
   function formatVerdict(status: ResultStatus): string {
     return status === 'ok' ? t('status.ok') : t('nokVerdict', { reason: t(`status.${status}`) });
@@ -60,14 +61,25 @@ export function createResultTexts(t: TFunction<'results'>, formatters: Formatter
     return parts.join(' · ') || t('limit.notMonitored');
   }
 
+  /** In N·m. Subtracts the torques as displayed, so that the figures on screen add up in any unit. */
+  function subtractShownTorques(torqueNm: number, limitNm: number): number {
+    const difference = convertFromNm(torqueNm, torqueUnit) - convertFromNm(limitNm, torqueUnit);
+    // Two different torques can round to the same figure, and a miss must not read as zero.
+    return difference === 0 ? torqueNm - limitNm : difference * NM_PER_UNIT[torqueUnit];
+  }
+
   function explainViolation(result: Result, failedLimit: FailedLimit): string {
     const quantity = getFailedQuantity(failedLimit);
     const violation = measureViolation(result, failedLimit);
     if (violation.kind === 'endedEarly') {
       return t('violation.endedEarly');
     }
+    const deviation =
+      quantity === 'torque'
+        ? Math.abs(subtractShownTorques(result.torque, violation.limit))
+        : violation.deviation;
     return t(`violation.${violation.kind}`, {
-      deviation: formatMeasurement(quantity, violation.deviation),
+      deviation: formatMeasurement(quantity, deviation),
       limit: formatLimit(quantity, violation.limit),
     });
   }

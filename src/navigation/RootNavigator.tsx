@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useNokVibration } from '@/hooks/useNokVibration';
 import { useServiceNotices } from '@/hooks/useServiceNotices';
+import { AccountScreen } from '@/screens/account/AccountScreen';
 import { ErrorCodeDetailScreen } from '@/screens/errorCodes/ErrorCodeDetailScreen';
 import { HelpArticleScreen } from '@/screens/help/HelpArticleScreen';
 import { ImportPreviewScreen } from '@/screens/library/ImportPreviewScreen';
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="ErrorCodeDetail" component={ErrorCodeDetailScreen} />
         <Stack.Screen name="HelpArticle" component={HelpArticleScreen} />
         <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />

@@ -84,6 +84,7 @@ export type TabParamList = {
 /** The screens beside `Tabs` open above any tab, and Back returns to where the user was. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Account: undefined;
   ErrorCodeDetail: { code: string };
   HelpArticle: { topic: HelpTopic };
   ImportPreview: { fileName: string | null; content: SharedContent };

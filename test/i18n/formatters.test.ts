@@ -106,3 +106,7 @@ test.each([
 
   expect(createFormattersFor(languageTag).formatDay(TIMESTAMP)).toBe(expectedText);
 });
+
+test('a calibration factor always has four decimals', () => {
+  expect(createFormattersFor('en-GB').formatFactor(1.004)).toBe('1.0040');
+});

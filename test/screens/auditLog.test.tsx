@@ -34,9 +34,9 @@ describe('entry text', () => {
     ['unlock', 'Unlocked after a NOK', 'Lock-out: from Locked to Unlocked'],
     ['record_service', 'Service recorded', 'Cycles since service: from 6,940 to 0'],
     ['write_wifi', 'Wi-Fi settings written', 'from Plant-Assembly to Plant-Trim'],
-    ['restore', 'Backup restored', 'Pset 2 · Striker M8: from None to 15.0 N·m'],
+    ['restore', 'Backup restored', 'Pset 2 · Striker M8: 15.0 N·m'],
     ['reset', 'Factory reset done', 'Pset 3 · Hinge M8: from 12.0 N·m to Empty'],
-    ['calibrate', 'Calibrated to 1.016', 'Calibration factor: from 1.000 to 1.016'],
+    ['calibrate', 'Calibrated to 1.0160', 'Calibration factor: from 1.0000 to 1.0160'],
     ['upgrade', 'Firmware upgraded to 2.5.0', 'Firmware: from 2.4.1 to 2.5.0'],
   ])('a %s entry reads "%s", with old and new values', async (kind, title, change) => {
     await openAuditLog([{ detail: AUDIT_DETAILS[kind] }]);

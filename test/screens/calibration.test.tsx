@@ -285,3 +285,12 @@ test('the shared record escapes the user’s text', async () => {
     },
   ]);
 });
+
+test('measuring with no active Pset leads to the Pset List', async () => {
+  await renderConnectedApp(new SimulatedTool({ configuration: { activeSlot: null } }));
+  await openMeasureStep();
+
+  await pressButton(/Choose a Pset/);
+
+  expect(screen.getByRole('heading', { name: 'Psets' })).toBeVisible();
+});

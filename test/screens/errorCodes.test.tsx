@@ -105,4 +105,12 @@ describe("a result's unknown code", () => {
 
     expect(screen.getByLabelText('Email address')).toBeVisible();
   });
+
+  test('is shown again after Back from Account', async () => {
+    await pressButton('Open Account to sync');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Unknown code E999')).toBeVisible();
+  });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { SimulatedTool } from '@dev/simulator/SimulatedTool';
 import { SimulatedUsb } from '@dev/simulator/SimulatedUsb';
-import { advanceTime, pressButton, runExternalEvent } from '@test/support/app';
+import { advanceTime, pressButton, renderConnectedApp, runExternalEvent } from '@test/support/app';
 import { buildSmallPackage } from '@test/support/firmware';
 import {
   chooseFile,
@@ -110,7 +110,7 @@ describe('an upgrade', () => {
     await installFirmware();
 
     expect(screen.getByText('Pset 1 changed')).toBeVisible();
-    expect(screen.getByText(/From 1.000 to 1.050/)).toBeVisible();
+    expect(screen.getByText(/From 1.0000 to 1.0500/)).toBeVisible();
   });
 
   test('that changed a Pset offers the snapshot, which brings the Pset back', async () => {
@@ -196,3 +196,13 @@ test.each([
     expect(screen.queryByRole('button', { name: /Install/ })).toBeNull();
   },
 );
+
+test('Back from the sign-in returns to Firmware', async () => {
+  await renderConnectedApp();
+  await pressButton(/^Firmware$/);
+  await pressButton(/Sign in to download/);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('No firmware for CT-18P yet')).toBeVisible();
+});

@@ -134,3 +134,12 @@ describe('viewer', () => {
     expect(screen.getByText('Nothing in this log')).toBeOnTheScreen();
   });
 });
+
+test('an unreadable log shows its error once', async () => {
+  const { phone } = await retrieveLogs();
+  jest.spyOn(phone.fileStore, 'readBytes').mockRejectedValue(new Error('EIO'));
+
+  await pressButton(/Result log/);
+
+  expect(screen.getAllByRole('button', { name: 'Retry' })).toHaveLength(1);
+});

@@ -22,7 +22,7 @@ test.each([
   ['Statistics', 'Statistics'],
   ['Results', 'All results'],
   ['Logs', 'Logs'],
-  ['Calibration records', 'Calibration history'],
+  ['Calibration history', 'Calibration history'],
   ['Snapshots', 'Snapshots'],
   ['Audit Log', 'Audit Log'],
 ])('%s opens with nothing plugged in', async (linkName, heading) => {

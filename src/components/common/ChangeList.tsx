@@ -41,9 +41,9 @@ function ChangeRow({ change, isFirst }: { change: Change; isFirst: boolean }): R
     <View
       accessible
       role="group"
-      aria-label={t('change', {
+      aria-label={t(previous === null ? 'newValue' : 'change', {
         label,
-        previous: previous ?? t('none'),
+        previous,
         next: next === null ? t('none') : `${next} ${unit ?? ''}`.trim(),
       })}
       style={[styles.row, !isFirst && styles.divided]}

@@ -22,11 +22,6 @@ export function ErrorCodeDetailScreen({
   const { t } = useTranslation('errorCodes');
   const errorCodeQuery = useErrorCode(code);
 
-  function openAccount(): void {
-    const params = { screen: 'Account', initial: false } as const;
-    navigation.popTo('Tabs', { screen: 'SettingsTab', params });
-  }
-
   return (
     <Screen
       header={<ScreenHeader title={t('detailTitle')} action={<HelpButton topic="errorCodes" />} />}
@@ -44,7 +39,11 @@ export function ErrorCodeDetailScreen({
                   title={t('unknown.title', { code })}
                   message={t('unknown.message')}
                 >
-                  <Button icon="sync" label={t('unknown.openAccount')} onPress={openAccount} />
+                  <Button
+                    icon="sync"
+                    label={t('unknown.openAccount')}
+                    onPress={() => navigation.navigate('Account')}
+                  />
                 </EmptyState>
                 <CatalogueFooter />
               </>

@@ -65,7 +65,7 @@ describe('Replace a tool', () => {
     await reviewReplacement();
 
     expect(screen.getByText(/^The latest snapshot has no Psets/)).toBeVisible();
-    expect(screen.getByLabelText('Pset 5 · Seal plate: from None to 90°')).toBeVisible();
+    expect(screen.getByLabelText('Pset 5 · Seal plate: 90°')).toBeVisible();
   });
 
   test('restores an earlier snapshot that is chosen by its date', async () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListRow } from '@/components/common/ListRow';
-import { FACTOR_FRACTION_DIGITS } from '@/domain/calibration';
 import type { EventLogEntry, LogEvent } from '@/domain/logs/logEntry';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Tone } from '@/theme/palettes';
@@ -28,7 +27,7 @@ const EVENT_ICONS: Record<LogEvent['name'], { icon: IconName; tone: Tone }> = {
 
 export function EventEntryRow({ entry: { at, event } }: { entry: EventLogEntry }): ReactElement {
   const { t } = useTranslation('logs');
-  const { formatNumber, formatPercent, formatTimeWithSeconds } = useFormatters();
+  const { formatFactor, formatPercent, formatTimeWithSeconds } = useFormatters();
 
   function describeEvent(logEvent: LogEvent): string {
     switch (logEvent.name) {
@@ -38,9 +37,7 @@ export function EventEntryRow({ entry: { at, event } }: { entry: EventLogEntry }
       case 'firmware_upgraded':
         return t(`events.${logEvent.name}`, { value: logEvent.value });
       case 'calibrated':
-        return t('events.calibrated', {
-          value: formatNumber(logEvent.value, FACTOR_FRACTION_DIGITS),
-        });
+        return t('events.calibrated', { value: formatFactor(logEvent.value) });
       case 'battery_fitted':
         return logEvent.value === null
           ? t('events.battery_fitted_unmeasured')

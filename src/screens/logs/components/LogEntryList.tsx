@@ -50,7 +50,7 @@ export function LogEntryList({ file }: { file: LogFile }): ReactElement {
       onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
       ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       ListFooterComponent={
-        query.isFetchNextPageError ? (
+        query.isFetchNextPageError && entries.length > 0 ? (
           <ErrorState error={query.error} onRetry={() => query.fetchNextPage()} />
         ) : undefined
       }
