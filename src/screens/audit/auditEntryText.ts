@@ -57,10 +57,6 @@ export function formatLinkNote(
     : t('link.pending');
 }
 
-export function formatFactor({ formatNumber }: Formatters, calibrationFactor: number): string {
-  return formatNumber(calibrationFactor, 3, 4);
-}
-
 function getTitleKey(detail: AuditDetail): AuditDetail['kind'] | 'snapshot' | 'install' {
   if (detail.kind === 'restore' && detail.backupName === null) {
     return 'snapshot';
@@ -79,7 +75,7 @@ function getTitleValues(formatters: Formatters, detail: AuditDetail): Record<str
     case 'set_active_slot':
       return { slot: detail.slot };
     case 'calibrate':
-      return { factor: formatFactor(formatters, detail.newFactor) };
+      return { factor: formatters.formatFactor(detail.newFactor) };
     case 'upgrade':
       return { version: detail.version };
     default:

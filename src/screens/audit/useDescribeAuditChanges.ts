@@ -14,8 +14,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useMemoizedTranslation } from '@/hooks/useMemoizedTranslation';
 import type { Formatters } from '@/i18n/formatters';
 
-import { formatFactor } from './auditEntryText';
-
 type Translate = TFunction<['audit', 'setup', 'psets']>;
 type DetailOf<Kind> = Extract<AuditDetail, { kind: Kind }>;
 
@@ -148,8 +146,8 @@ function describeFactor(
 ): Change {
   return {
     label: t('fields.calibrationFactor'),
-    previous: formatFactor(formatters, previous),
-    next: formatFactor(formatters, next),
+    previous: formatters.formatFactor(previous),
+    next: formatters.formatFactor(next),
     unit: '',
   };
 }

@@ -7,7 +7,6 @@ import type { Formatters } from '@/i18n/formatters';
 const PERCENT_FRACTION_DIGITS = FACTOR_FRACTION_DIGITS - 2;
 
 interface CalibrationFormatters extends Formatters {
-  formatFactor(factor: number): string;
   formatRatio(ratio: number): string;
   /** With its sign. */
   formatToolError(ratio: number): string;
@@ -22,7 +21,6 @@ export function useCalibrationFormatters(torqueUnit?: TorqueUnit): CalibrationFo
 
   return {
     ...formatters,
-    formatFactor: factor => formatters.formatNumber(factor, FACTOR_FRACTION_DIGITS),
     formatRatio,
     formatToolError: ratio => `${ratio < 0 ? '−' : '+'}${formatRatio(ratio)}`,
   };

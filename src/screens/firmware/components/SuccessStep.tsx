@@ -84,7 +84,7 @@ function RemedyButtons({ job: { snapshotId }, changes }: SuccessStepProps): Reac
 
 function BaselineComparison({ changedSlots, factorChange }: UpgradeChanges): ReactElement {
   const { t } = useTranslation('firmware');
-  const { formatNumber } = useFormatters();
+  const { formatFactor } = useFormatters();
   const unchangedIcon = <Icon name="check-circle" color="ok" />;
   const changedIcon = <Icon name="alert" color="warning" />;
 
@@ -109,8 +109,8 @@ function BaselineComparison({ changedSlots, factorChange }: UpgradeChanges): Rea
           leading={changedIcon}
           title={t('outcome.factorChanged')}
           subtitle={t('outcome.factorRemedy', {
-            previous: formatNumber(factorChange.previous, 3, 4),
-            next: formatNumber(factorChange.next, 3, 4),
+            previous: formatFactor(factorChange.previous),
+            next: formatFactor(factorChange.next),
           })}
         />
       ) : (
