@@ -31,7 +31,7 @@ export function CalibrationRecordScreen({
   return (
     <Screen
       header={<ScreenHeader title={t('record.title')} subtitle={run?.toolName} />}
-      footer={run && <ShareBar run={run} />}
+      footer={recordsQuery.isSuccess && run && <ShareBar run={run} />}
     >
       <ScreenScrollView>
         <QueryContent query={recordsQuery}>{() => run && <RecordContent run={run} />}</QueryContent>

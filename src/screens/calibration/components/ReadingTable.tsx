@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Banner } from '@/components/common/Banner';
 import { IconButton } from '@/components/common/IconButton';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
@@ -13,6 +12,7 @@ import { Tag } from '@/components/common/Tag';
 import { FieldMessage } from '@/components/form/FieldMessage';
 import { NumberField } from '@/components/form/NumberField';
 import { LockedToolBanner } from '@/components/tool/LockedToolBanner';
+import { NoActivePsetBanner } from '@/components/tool/NoActivePsetBanner';
 import {
   MAX_READING_COUNT,
   parseReference,
@@ -24,7 +24,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describeDecimalError } from '@/i18n/describeDecimalError';
 import { useRundownCapture } from '@/screens/calibration/useRundownCapture';
-import { useConnectedTool } from '@/stores/useConnectionStore';
 import { GAP, SCREEN_MARGIN } from '@/theme/metrics';
 
 interface ReadingTableProps {
@@ -45,7 +44,6 @@ export function ReadingTable({
   onChange,
 }: ReadingTableProps): ReactElement {
   const { t } = useTranslation('calibration');
-  const hasActivePset = useConnectedTool().status.activeSlot !== null;
   const isLargeText = useIsLargeText();
   const unit = TORQUE_UNIT_SYMBOLS[referenceUnit];
   const firstEmptyRow = rows.find(row => row.referenceText === '');
@@ -54,7 +52,7 @@ export function ReadingTable({
   return (
     <>
       <LockedToolBanner />
-      {!hasActivePset && <Banner tone="warning" message={t('measure.noActivePset')} />}
+      <NoActivePsetBanner />
       <ListCard>
         {!isLargeText && (
           <View style={[styles.cells, styles.header]}>

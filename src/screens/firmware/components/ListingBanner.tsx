@@ -23,7 +23,7 @@ export function ListingBanner({ options }: { options: FirmwareOption[] }): React
       message={t(isSignedIn ? 'listing.syncMessage' : 'listing.signInMessage')}
       action={{
         label: t(isSignedIn ? 'listing.openAccount' : 'listing.signIn'),
-        onPress: () => navigation.navigate('SettingsTab', { screen: 'Account', initial: false }),
+        onPress: () => navigation.navigate('Account'),
       }}
     />
   );
