@@ -2,7 +2,7 @@ import type { SqlExecutor } from '@/database/Database';
 import { AUDIT_DETAILS, type EntryOptions, storeAuditEntries } from '@test/fixtures/audit';
 
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureState } from '../support/screenshots';
 
 const { upgrade, restore, write_wifi, write_setup, calibrate } = AUDIT_DETAILS;
 
@@ -71,15 +71,8 @@ captureState('audit-log-no-matches', async app => {
   await app.waitForText('No matching entries');
 });
 
-captureState('audit-log-loading', async app => {
+captureQueryStates('audit-log', /counterpart/, async (app, injectFault) => {
   await app.openConnectedApp();
-  await app.page.evaluate(() => (preview.platform.database.faults.stallingPattern = /counterpart/));
+  await injectFault();
   await app.pressButton('Audit');
-});
-
-captureState('audit-log-error', async app => {
-  await app.openConnectedApp();
-  await app.page.evaluate(() => (preview.platform.database.faults.failingPattern = /counterpart/));
-  await app.pressButton('Audit');
-  await app.waitForText('Something went wrong');
 });

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureState } from '../support/screenshots';
 
 async function openSetupStep(app: PreviewApp) {
   await app.openConnectedApp();
@@ -54,21 +54,31 @@ captureState('calibration-rejected', app => openReviewStep(app, 1.2));
 captureScreen('calibration-written', openWrittenStep);
 captureScreen('calibration-record', openRecord);
 
-captureState('calibration-loading', async app => {
+captureQueryStates('calibration', /calibration_runs/, async (app, injectFault) => {
   await app.openConnectedApp();
-  await app.page.evaluate(
-    () => void (preview.platform.database.faults.stallingPattern = /calibration_runs/),
-  );
+  await injectFault();
   await app.pressButton(/^Calibration/);
 });
 
-captureState('calibration-error', async app => {
+captureQueryStates('calibration-history', /calibration_runs/, async (app, injectFault) => {
   await app.openConnectedApp();
+  await app.pressButton('Disconnect');
+  await app.pressButton(/^Door line 3/);
+  await injectFault();
+  await app.pressButton('Calibration history');
+});
+
+// The record has no loading state, because every screen that leads to it has read its data.
+captureState('calibration-record-error', async app => {
+  await openRecord(app);
+  await app.pressButton('Back');
+  await app.pressButton(/^Calibration/);
+  await app.pressButton('Calibration history');
   await app.page.evaluate(
     () => void (preview.platform.database.faults.failingPattern = /calibration_runs/),
   );
-  await app.pressButton(/^Calibration/);
-  await app.waitForText('Something went wrong');
+  await app.pressButton(/Factor/);
+  await app.waitForText('Retry');
 });
 
 captureState('calibration-invalid-reading', async app => {

@@ -1,6 +1,6 @@
 import { reviewReplacement, swapTool, unplugTools } from '../support/clone';
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureState } from '../support/screenshots';
 
 /** Goes from Tool Home to Clone, and backs the tool up. */
 async function takeBackup(app: PreviewApp, name: string) {
@@ -47,11 +47,9 @@ captureState('clone-empty', async app => {
   await app.waitForText('No backups to restore');
 });
 
-captureState('clone-loading', async app => {
+captureQueryStates('clone', /name IS NOT NULL/, async (app, injectFault) => {
   await app.openConnectedApp();
-  await app.page.evaluate(() => {
-    preview.platform.database.faults.stallingPattern = /name IS NOT NULL/;
-  });
+  await injectFault();
   await app.pressButton('Clone');
 });
 
@@ -69,15 +67,6 @@ captureState('clone-backup-menu', async app => {
   await app.waitForText('Rename');
 });
 
-captureState('clone-error', async app => {
-  await app.openConnectedApp();
-  await app.page.evaluate(() => {
-    preview.platform.database.faults.failingPattern = /name IS NOT NULL/;
-  });
-  await app.pressButton('Clone');
-  await app.waitForText('Retry');
-});
-
 captureScreen('clone-backup-detail', async app => {
   await app.openConnectedApp();
   await takeBackup(app, 'Door line 3, night shift');
@@ -85,6 +74,15 @@ captureScreen('clone-backup-detail', async app => {
   await app.openTab('Library');
   await app.pressButton(/^Door line 3, night shift/);
   await app.waitForText('Taken');
+});
+
+captureQueryStates('clone-backup-detail', /backups WHERE id/, async (app, injectFault) => {
+  await app.openConnectedApp();
+  await app.pressButton('Disconnect');
+  await app.pressButton(/^Door line 3/);
+  await app.pressButton('Snapshots');
+  await injectFault();
+  await app.pressButton(/Latest/);
 });
 
 captureScreen('clone-replace-tool', async app => {
@@ -104,7 +102,21 @@ captureState('clone-replace-tool-empty', async app => {
   await app.waitForText('No other tool to copy from');
 });
 
+captureQueryStates('clone-replace-tool', /tools JOIN backups/, async (app, injectFault) => {
+  await app.openConnectedApp();
+  await injectFault();
+  await app.pressButton('Clone');
+  await app.pressButton(/^Replace a tool/);
+});
+
 captureScreen('restore-review', openReplacementReview);
+
+captureQueryStates('restore', /backups WHERE id/, async (app, injectFault) => {
+  await app.openConnectedApp();
+  await swapTool(app, 'spare');
+  await injectFault();
+  await reviewReplacement(app);
+});
 
 captureState('restore-password-missing', async app => {
   await openReplacementReview(app);
@@ -166,6 +178,14 @@ captureScreen('snapshots', async app => {
   await app.waitForText('Latest');
 });
 
+captureQueryStates('snapshots', /FROM backups/, async (app, injectFault) => {
+  await app.openConnectedApp();
+  await app.pressButton('Disconnect');
+  await app.pressButton(/^Door line 3/);
+  await injectFault();
+  await app.pressButton('Snapshots');
+});
+
 captureState('connect-recent-tools', async app => {
   await app.openConnectedApp();
   await app.pressButton('Disconnect');
@@ -173,6 +193,16 @@ captureState('connect-recent-tools', async app => {
   await app.waitForText('Recent tools');
 });
 
+captureState('connect-recent-tools-error', async app => {
+  await app.openConnectedApp();
+  await app.page.evaluate(
+    () => void (preview.platform.database.faults.failingPattern = /FROM tools/),
+  );
+  await app.pressButton('Disconnect');
+  await app.waitForText('Retry');
+});
+
+// The full list has no loading or error state, because Connect has read its data.
 captureScreen('recent-tools', async app => {
   await app.openConnectedApp();
   await swapTool(app, 'otherFamily');

@@ -1,5 +1,5 @@
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureState } from '../support/screenshots';
 
 async function searchErrorCodes(app: PreviewApp, query: string) {
   await app.openApp();
@@ -14,21 +14,10 @@ captureState('errors-no-match', async app => {
   await app.waitForText('No matching code');
 });
 
-captureState('errors-loading', async app => {
+captureQueryStates('errors', /error_codes/, async (app, injectFault) => {
   await app.openApp();
-  await app.page.evaluate(() => {
-    preview.platform.database.faults.stallingPattern = /error_codes/;
-  });
+  await injectFault();
   await app.openTab('Errors');
-});
-
-captureState('errors-failed', async app => {
-  await app.openApp();
-  await app.page.evaluate(() => {
-    preview.platform.database.faults.failingPattern = /error_codes/;
-  });
-  await app.openTab('Errors');
-  await app.waitForText('Something went wrong');
 });
 
 async function openCodeOfResult(app: PreviewApp) {
@@ -47,6 +36,12 @@ captureScreen('error-code-detail', async app => {
   await app.openApp({ scenario: 'fresh-install' });
   await openCodeOfResult(app);
   await app.waitForText('Source version 7');
+});
+
+captureQueryStates('error-code-detail', /error_codes/, async (app, injectFault) => {
+  await app.openApp({ scenario: 'fresh-install' });
+  await injectFault();
+  await openCodeOfResult(app);
 });
 
 captureState('error-code-unknown', async app => {

@@ -3,7 +3,12 @@ import { createHash } from 'node:crypto';
 import { buildPackage, type PackageOptions } from '../../dev/firmware/buildPackage';
 import { signInWithStubs, stubReply } from '../support/account';
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureState,
+  type InjectFault,
+} from '../support/screenshots';
 
 const LISTED_PACKAGES = [{ model: 'CA-60R' }, { model: 'CT-08P' }, {}, { version: '2.4.1' }];
 const OFFSET_AT_62_PERCENT = 640 * 1024;
@@ -73,10 +78,10 @@ async function openRecoveryWithoutJob(app: PreviewApp) {
   await app.waitForText('This tool is waiting for firmware');
 }
 
-async function openDownloads(app: PreviewApp, injectFault = () => {}) {
+async function openDownloads(app: PreviewApp, injectFault?: InjectFault) {
   await app.openApp();
   await app.openTab('Settings');
-  await app.page.evaluate(injectFault);
+  await injectFault?.();
   await app.pressButton(/^Firmware/);
 }
 
@@ -95,6 +100,12 @@ captureState('firmware-file-empty', async app => {
   await app.openConnectedApp();
   await app.pressButton('Firmware');
   await app.waitForText('No firmware for CT-18P yet');
+});
+
+captureQueryStates('firmware-file', /firmware_files/, async (app, injectFault) => {
+  await app.openConnectedApp();
+  await injectFault();
+  await app.pressButton('Firmware');
 });
 
 captureScreen('firmware-check', async app => {
@@ -182,10 +193,4 @@ captureState('firmware-downloads-empty', async app => {
   await app.waitForText('No firmware yet');
 });
 
-captureState('firmware-downloads-error', async app => {
-  await openDownloads(
-    app,
-    () => void (preview.platform.database.faults.failingPattern = /firmware_files/),
-  );
-  await app.waitForText('Something went wrong');
-});
+captureQueryStates('firmware-downloads', /firmware_files/, openDownloads);

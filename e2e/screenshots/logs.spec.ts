@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureState } from '../support/screenshots';
 
 async function openLogs(app: PreviewApp) {
   await app.openConnectedApp();
@@ -61,19 +61,24 @@ captureState('logs-unplugged', async app => {
   await app.waitForText('Latest retrieval');
 });
 
-captureState('logs-loading', async app => {
+captureQueryStates('logs', /log_files/, async (app, injectFault) => {
   await app.openConnectedApp();
-  await app.page.evaluate(() => (preview.platform.database.faults.stallingPattern = /log_files/));
+  await injectFault();
   await app.pressButton('Logs');
-});
-
-captureState('logs-error', async app => {
-  await app.openConnectedApp();
-  await app.page.evaluate(() => (preview.platform.database.faults.failingPattern = /log_files/));
-  await app.pressButton('Logs');
-  await app.waitForText('Something went wrong');
 });
 
 captureScreen('log-viewer-results', app => openViewer(app, /Result log/));
 captureState('log-viewer-events', app => openViewer(app, /Event log/));
 captureState('log-viewer-errors', app => openViewer(app, /Error log/));
+
+for (const [state, injectFault] of Object.entries({
+  loading: () => void (preview.platform.fileStore.readBytes = () => new Promise(() => {})),
+  error: () => void (preview.platform.fileStore.readBytes = () => Promise.reject(new Error('EIO'))),
+})) {
+  captureState(`log-viewer-${state}`, async app => {
+    await openLogs(app);
+    await retrieveLogs(app);
+    await app.page.evaluate(injectFault);
+    await app.pressButton(/Result log/);
+  });
+}

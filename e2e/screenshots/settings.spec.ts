@@ -1,6 +1,6 @@
-import { openSignIn, requestCode, signInWithStubs, stubReply } from '../support/account';
+import { EMAIL, openSignIn, requestCode, signInWithStubs, stubReply } from '../support/account';
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureState } from '../support/screenshots';
 
 /** Completes the Socket.IO handshake, then sends one change notice. */
 function stubChangeNotice(app: PreviewApp) {
@@ -74,6 +74,14 @@ captureScreen('account', async app => {
   await stubChangeNotice(app);
   await signInWithStubs(app);
   await app.waitForText('Updates available');
+});
+
+captureQueryStates('account', /FROM catalogue_state/, async (app, injectFault) => {
+  await signInWithStubs(app);
+  await app.restartApp();
+  await injectFault();
+  await app.openTab('Settings');
+  await app.pressButton(new RegExp(EMAIL));
 });
 
 captureState('account-syncing', async app => {

@@ -8,6 +8,7 @@ const OUTPUT_DIRECTORY = '.output/screenshots';
 const LAYOUT_DELAY_MS = 300;
 
 type PrepareScreen = (app: PreviewApp) => Promise<void>;
+export type InjectFault = () => Promise<void>;
 
 /** Captures one state of a screen at 390 dp. A serious axe violation fails the capture. */
 export function captureState(name: string, prepareScreen: PrepareScreen) {
@@ -39,6 +40,33 @@ export function captureScreen(name: string, prepareScreen: PrepareScreen) {
     await setDeviceLanguage(page, 'de-DE');
     await saveScreenshot(page, `german-320/${name}`);
   });
+}
+
+/**
+ * Captures `<name>-loading` and `<name>-error`. After `prepareScreen` calls `injectFault`, the SQL
+ * statements that match `sqlPattern` stall in the first capture, and fail in the second.
+ */
+export function captureQueryStates(
+  name: string,
+  sqlPattern: RegExp,
+  prepareScreen: (app: PreviewApp, injectFault: InjectFault) => Promise<void>,
+) {
+  captureState(`${name}-loading`, async app => {
+    await prepareScreen(app, () => setSqlFault(app.page, { stallingPattern: sqlPattern }));
+    await expect(app.getControl('progressbar', 'Loading').first()).toBeVisible();
+  });
+
+  captureState(`${name}-error`, async app => {
+    await prepareScreen(app, () => setSqlFault(app.page, { failingPattern: sqlPattern }));
+    await app.waitForText('Retry');
+  });
+}
+
+function setSqlFault(page: Page, fault: Partial<typeof preview.platform.database.faults>) {
+  return page.evaluate(
+    patterns => void Object.assign(preview.platform.database.faults, patterns),
+    fault,
+  );
 }
 
 async function saveScreenshot(page: Page, name: string) {
