@@ -24,7 +24,7 @@ export type ToolStackParamList = {
 
   // These exist only while a tool is connected.
   LiveResults: undefined;
-  PsetList: undefined;
+  PsetList: { filter: 'all' | 'used' | 'empty' } | undefined;
   PsetEditor: { slot: number };
   LoadFromLibrary: { slot: number };
   GeneralSetup: undefined;
