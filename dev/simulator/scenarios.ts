@@ -13,7 +13,7 @@ import type { ToolMemory } from './tool/toolMemory';
 
 export type ScenarioName = 'default' | 'fresh-install';
 
-export interface ScenarioState {
+interface ScenarioState {
   tools: { memory: ToolMemory; isAttached: boolean }[];
 }
 

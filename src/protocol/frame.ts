@@ -4,7 +4,7 @@ import crc32 from 'crc-32';
 
 import { encodeSlip, SlipDecoder } from './slip';
 
-export const MAX_FRAME_SIZE = 32_768;
+const MAX_FRAME_SIZE = 32_768;
 const REQUEST_ID_OFFSET = 1;
 const JSON_LENGTH_OFFSET = 5;
 const HEADER_SIZE = 7;

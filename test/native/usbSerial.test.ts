@@ -5,7 +5,7 @@ const DEVICE_NAME = '/dev/bus/usb/001/002';
 
 function createFakeEvent<Payload>() {
   const listeners = new Set<(payload: Payload) => void>();
-  function subscribe(listener: (payload: Payload) => void) {
+  function addListener(listener: (payload: Payload) => void) {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   }
@@ -15,7 +15,7 @@ function createFakeEvent<Payload>() {
     return () => recipients.forEach(listener => listener(payload));
   }
   const emitEvent = (payload: Payload) => queueEvent(payload)();
-  return Object.assign(jest.fn().mockImplementation(subscribe), {
+  return Object.assign(jest.fn().mockImplementation(addListener), {
     listeners,
     queueEvent,
     emitEvent,

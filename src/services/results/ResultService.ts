@@ -19,7 +19,7 @@ import type { ServiceContext } from '@/services/ServiceContext';
 import type { RecordTopic } from '@/services/serviceEvents';
 
 import { INITIAL_LIVE_RESULTS_STATE, ResultRecorder } from './ResultRecorder';
-import { throttle } from './throttle';
+import { throttleCallback } from './throttleCallback';
 
 export const HISTORY_PAGE_SIZE = 50;
 const EXPORT_PAGE_SIZE = 500;
@@ -141,8 +141,8 @@ export class ResultService {
 
   private createRecorder(client: ToolClient): ResultRecorder {
     const emitters = [
-      throttle(() => this.emitRecordsChanged('results'), RESULTS_CHANGED_INTERVAL_MS),
-      throttle(() => this.emitRecordsChanged('findings'), FINDINGS_CHANGED_INTERVAL_MS),
+      throttleCallback(() => this.emitRecordsChanged('results'), RESULTS_CHANGED_INTERVAL_MS),
+      throttleCallback(() => this.emitRecordsChanged('findings'), FINDINGS_CHANGED_INTERVAL_MS),
     ];
     return new ResultRecorder(this.context, client, () =>
       emitters.forEach(emitEvent => emitEvent()),

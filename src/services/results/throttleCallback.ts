@@ -1,5 +1,5 @@
 /** The first call runs `callback` at once. Further calls run it once at the end of the interval. */
-export function throttle(callback: () => void, intervalMs: number): () => void {
+export function throttleCallback(callback: () => void, intervalMs: number): () => void {
   let isThrottled = false;
   let hasPendingCall = false;
 
