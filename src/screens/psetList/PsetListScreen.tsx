@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common/Banner';
@@ -17,6 +17,7 @@ import { useConnectedTool } from '@/stores/useConnectionStore';
 
 import { SlotDraftBanners } from './components/SlotDraftBanners';
 import { SlotRow } from './components/SlotRow';
+import { useSlotFilter } from './useSlotFilter';
 import { useSlotMenu } from './useSlotMenu';
 
 const FILTERS = ['all', 'used', 'empty'] as const;
@@ -26,7 +27,7 @@ export function PsetListScreen(): ReactElement {
   const navigation = useNavigation<ToolNavigation>();
   const tool = useConnectedTool();
   const { openMenu, busySlot } = useSlotMenu(tool);
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const [filter, setFilter] = useSlotFilter();
 
   const usedSlots = tool.psets.map(({ slot }) => slot);
   const emptySlots = SLOTS.filter(slot => !usedSlots.includes(slot));
