@@ -8,22 +8,21 @@ import {
   SEAL_PLATE,
 } from '@test/fixtures/library';
 
-import {
-  failPsetQueries,
-  importFile,
-  pickImportFile,
-  stallPsetQueries,
-  waitForToastToClose,
-} from '../support/library';
+import { importFile, pickImportFile, waitForToastToClose } from '../support/library';
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureState,
+  type InjectFault,
+} from '../support/screenshots';
 
 const PSET_FILE = writePsetFile([HINGE, SEAL_PLATE, AXLE_CLAMP]);
 const BACKUP_FILE = writeBackupFile(NIGHT_SHIFT_BACKUP);
 
-async function openEmptyLibrary(app: PreviewApp, injectFault = () => {}) {
+async function openEmptyLibrary(app: PreviewApp, injectFault?: InjectFault) {
   await app.openApp({ scenario: 'fresh-install' });
-  await app.page.evaluate(injectFault);
+  await injectFault?.();
   await app.openTab('Library');
 }
 
@@ -45,9 +44,7 @@ captureScreen('library', openFilledLibrary);
 
 captureScreen('library-empty', app => openEmptyLibrary(app));
 
-captureState('library-loading', app => openEmptyLibrary(app, stallPsetQueries));
-
-captureState('library-error', app => openEmptyLibrary(app, failPsetQueries));
+captureQueryStates('library', /virtual_psets/, openEmptyLibrary);
 
 captureState('library-choose-model', async app => {
   await openEmptyLibrary(app);
@@ -104,18 +101,14 @@ captureState('import-edited', async app => {
   await app.waitForText('The file was changed');
 });
 
-captureState('import-loading', async app => {
-  await openEmptyLibrary(app, stallPsetQueries);
-  await previewHingeFile(app);
-});
-
-captureState('import-error', async app => {
-  await openEmptyLibrary(app, failPsetQueries);
+captureQueryStates('import', /virtual_psets/, async (app, injectFault) => {
+  await openEmptyLibrary(app, injectFault);
   await previewHingeFile(app);
 });
 
 captureState('import-saving', async app => {
-  await openEmptyLibrary(app, () => {
+  await openEmptyLibrary(app);
+  await app.page.evaluate(() => {
     preview.platform.database.faults.stallingPattern = /^BEGIN/;
   });
   await previewHingeFile(app);

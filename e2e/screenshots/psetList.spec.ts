@@ -1,14 +1,9 @@
 import { writePsetFile } from '@/domain/library/sharedFile';
 import { AXLE_CLAMP, HINGE, SEAL_PLATE } from '@test/fixtures/library';
 
-import {
-  failPsetQueries,
-  importFile,
-  stallPsetQueries,
-  waitForToastToClose,
-} from '../support/library';
+import { importFile, waitForToastToClose } from '../support/library';
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import { captureQueryStates, captureScreen, captureState } from '../support/screenshots';
 
 const DOOR_LINE_TOOL_INDEX = 0;
 const SPARE_TOOL_INDEX = 1;
@@ -74,16 +69,11 @@ captureState('home-no-active-pset', app => connectTool(app, SPARE_TOOL_INDEX));
 
 captureScreen('pset-list-load', app => openLoadScreen(app));
 
-for (const [state, injectFault] of Object.entries({
-  loading: stallPsetQueries,
-  error: failPsetQueries,
-})) {
-  captureState(`pset-list-load-${state}`, async app => {
-    await openPsetList(app);
-    await app.page.evaluate(injectFault);
-    await chooseMenuItem(app, 'Load from Library');
-  });
-}
+captureQueryStates('pset-list-load', /virtual_psets/, async (app, injectFault) => {
+  await openPsetList(app);
+  await injectFault();
+  await chooseMenuItem(app, 'Load from Library');
+});
 
 captureState('pset-list-load-incompatible', async app => {
   await openLoadScreen(app, CT_08P_TOOL_INDEX);

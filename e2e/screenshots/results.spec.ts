@@ -3,7 +3,12 @@ import { expect } from '@playwright/test';
 import type { JointFault } from '@dev/simulator/rundown/jointFaults';
 
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureState,
+  type InjectFault,
+} from '../support/screenshots';
 
 const TREND_DELAY_MS = 1000;
 
@@ -15,9 +20,9 @@ async function openLiveResults(app: PreviewApp) {
 }
 
 /** Tool 0 has an active Pset, and tool 1 has no Psets. Neither has run. */
-async function openUnusedTool(app: PreviewApp, toolIndex: 0 | 1, injectFault = () => {}) {
+async function openUnusedTool(app: PreviewApp, toolIndex: 0 | 1, injectFault?: InjectFault) {
   await app.openApp({ scenario: 'fresh-install' });
-  await app.page.evaluate(injectFault);
+  await injectFault?.();
   await app.page.evaluate(
     index => void preview.scenario.usb.attachTool(preview.scenario.tools[index]),
     toolIndex,
@@ -96,16 +101,8 @@ captureState('live-results-empty', app => openUnusedTool(app, 0));
 
 captureState('live-results-no-active-pset', app => openUnusedTool(app, 1));
 
-captureState('live-results-loading', app =>
-  openUnusedTool(app, 0, () => {
-    preview.platform.database.faults.stallingPattern = /detail FROM results/;
-  }),
-);
-
-captureState('live-results-error', app =>
-  openUnusedTool(app, 0, () => {
-    preview.platform.database.faults.failingPattern = /detail FROM results/;
-  }),
+captureQueryStates('live-results', /detail FROM results/, (app, injectFault) =>
+  openUnusedTool(app, 0, injectFault),
 );
 
 captureScreen('result-history', async app => {
@@ -123,23 +120,11 @@ captureState('result-history-empty', async app => {
   await app.waitForText('No NOK results');
 });
 
-captureState('result-history-loading', async app => {
+captureQueryStates('result-history', /detail FROM results/, async (app, injectFault) => {
   await openUnusedTool(app, 0);
   await runRundown(app);
-  await app.page.evaluate(() => {
-    preview.platform.database.faults.stallingPattern = /detail FROM results/;
-  });
+  await injectFault();
   await app.pressButton('All results');
-});
-
-captureState('result-history-error', async app => {
-  await openUnusedTool(app, 0);
-  await runRundown(app);
-  await app.page.evaluate(() => {
-    preview.platform.database.faults.failingPattern = /detail FROM results/;
-  });
-  await app.pressButton('All results');
-  await app.waitForText('Retry');
 });
 
 captureScreen('result-detail', async app => {
@@ -176,13 +161,26 @@ captureState('result-detail-curve-overwritten', async app => {
   await app.waitForText('No longer on the tool');
 });
 
-captureState('result-detail-curve-error', async app => {
-  await openUnusedTool(app, 0, () => {
-    preview.platform.database.faults.failingPattern = /FROM curves/;
-  });
+captureQueryStates('result-detail', /detail FROM results/, async (app, injectFault) => {
+  await openUnusedTool(app, 0);
   await runRundown(app);
+  await app.pressButton('All results');
+  await app.waitForText(/^Today$/);
+  // Until a restart, the detail of a live result is read from memory.
+  await app.restartApp();
+  await app.pressButton(/Door line 3/);
+  await app.pressButton('Results');
+  await app.waitForText(/rpm$/);
+  await injectFault();
   await app.pressButton(/rpm$/);
-  await app.waitForText('Retry');
+});
+
+captureQueryStates('result-detail-curve', /FROM curves/, async (app, injectFault) => {
+  await openUnusedTool(app, 0);
+  await runRundown(app);
+  await app.waitForText('Last result');
+  await injectFault();
+  await app.pressButton(/rpm$/);
 });
 
 captureState('result-detail-not-connected', async app => {

@@ -1,13 +1,18 @@
 import type { PreviewApp } from '../support/PreviewApp';
-import { captureScreen, captureState } from '../support/screenshots';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureState,
+  type InjectFault,
+} from '../support/screenshots';
 import { openStatistics } from '../support/statistics';
 
-async function openUnusedTool(app: PreviewApp, injectFault = () => {}) {
+async function openUnusedTool(app: PreviewApp, injectFault?: InjectFault) {
   await app.openApp({ scenario: 'fresh-install' });
   await app.page.evaluate(() => void preview.scenario.usb.attachTool(preview.scenario.tools[0]));
   await app.connectTool();
   await app.waitForText('No cycles today');
-  await app.page.evaluate(injectFault);
+  await injectFault?.();
   await app.pressButton(/^Statistics/);
 }
 
@@ -96,14 +101,12 @@ captureState('statistics-multi-step', async app => {
   await app.selectRadio('Angle');
 });
 
-captureState('statistics-loading', app =>
-  openUnusedTool(app, () => {
-    preview.platform.database.faults.stallingPattern = /BEGIN/;
-  }),
-);
+// The preview cannot save its database while a statement stalls inside a transaction.
+captureQueryStates('statistics', /BEGIN/, openUnusedTool);
 
-captureState('statistics-error', app =>
-  openUnusedTool(app, () => {
-    preview.platform.database.faults.failingPattern = /result_totals/;
-  }),
-);
+captureQueryStates('pset-statistics', /AS scaledValues/, async (app, injectFault) => {
+  await openFirstRundowns(app, 8);
+  await app.pressButton(/^3 · Hinge M8/);
+  await injectFault();
+  await app.selectRadio('Angle');
+});

@@ -20,13 +20,3 @@ export async function importFile(app: PreviewApp, content: string) {
 export function waitForToastToClose(app: PreviewApp) {
   return app.getText('saved to the Library').waitFor({ state: 'hidden' });
 }
-
-/** For `page.evaluate`. */
-export function stallPsetQueries() {
-  preview.platform.database.faults.stallingPattern = /virtual_psets/;
-}
-
-/** For `page.evaluate`. */
-export function failPsetQueries() {
-  preview.platform.database.faults.failingPattern = /virtual_psets/;
-}
