@@ -1,4 +1,6 @@
 export const SCREEN_MARGIN = 16;
+/** Keeps lines readable in a very wide window. */
+export const MAX_CONTENT_WIDTH = 808;
 export const GAP = 12;
 export const RADII = { tag: 6, input: 10, tile: 12, button: 14, card: 16, sheet: 24, pill: 999 };
 

@@ -4,10 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { GAP } from '@/theme/metrics';
+import { GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/usePalette';
-
-import { SCREEN_CONTENT_STYLE } from './screenContentStyle';
 
 /** The screen's main buttons, above the keyboard and the bottom inset. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
@@ -15,8 +13,8 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const padding = {
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
+    paddingLeft: SCREEN_MARGIN + insets.left,
+    paddingRight: SCREEN_MARGIN + insets.right,
     paddingBottom: GAP + (isKeyboardVisible ? 0 : insets.bottom),
   };
   return (
@@ -35,5 +33,5 @@ const useStyles = createStylesHook(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  content: { ...SCREEN_CONTENT_STYLE, paddingTop: 0, paddingBottom: 0 },
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 }));

@@ -1,12 +1,12 @@
 import type { ViewStyle } from 'react-native';
 
-import { SCREEN_MARGIN } from '@/theme/metrics';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics';
 
-/** The margins of a screen's scrolling content. Lines stay readable on very wide windows. */
+/** The margins of a screen's scrolling content. */
 export const SCREEN_CONTENT_STYLE: ViewStyle = {
   flexGrow: 1,
   width: '100%',
-  maxWidth: 840,
+  maxWidth: MAX_CONTENT_WIDTH + 2 * SCREEN_MARGIN,
   alignSelf: 'center',
   padding: SCREEN_MARGIN,
   paddingTop: 5,
