@@ -72,7 +72,7 @@ function setSqlFault(page: Page, fault: Partial<typeof preview.platform.database
 async function saveScreenshot(page: Page, name: string) {
   await page.mouse.move(0, 0);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png`, animations: 'disabled' });
 }
 
 async function saveCheckedScreenshot(page: Page, name: string) {
