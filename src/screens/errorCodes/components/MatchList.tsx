@@ -69,7 +69,9 @@ export function MatchList(): ReactElement {
       data={matches}
       // Rows have no state, so with index keys a keystroke updates them instead of remounting them.
       keyExtractor={(_match, index) => String(index)}
-      windowSize={3}
+      // Each keystroke updates every mounted row, so few are kept off screen.
+      windowSize={2}
+      initialNumToRender={8}
       renderItem={renderMatch}
       keyboardDismissMode="on-drag"
       ListFooterComponent={CatalogueFooter}
