@@ -29,6 +29,8 @@ export const toolInfoSchema = toolModelSchema.extend({
 export const toolStatusSchema = z.object({
   batteryPercent: batteryPercentSchema,
   activeSlot: slotSchema.nullable(),
+  /** Saves the round trips for reading empty slots. */
+  usedSlots: z.array(slotSchema),
   /** True after a NOK while `lockOnNok` is set, until the tool is unlocked. */
   isLocked: z.boolean(),
   /** Increases whenever a Pset, the active slot, setup, Wi-Fi or calibration is written. */

@@ -112,8 +112,8 @@ export class ToolClient {
   /** Reads again if the tool changes meanwhile, so a reading never mixes two configurations. */
   async readToolState(): Promise<ToolState> {
     for (let attemptCount = 0; attemptCount < MAX_READING_ATTEMPT_COUNT; attemptCount++) {
-      const { configurationRevision } = await this.sendRequest('read_status', {});
-      const settings = await this.readSettings();
+      const { configurationRevision, usedSlots } = await this.sendRequest('read_status', {});
+      const settings = await this.readSettings(SLOTS.filter(slot => usedSlots.includes(slot)));
       const status = await this.sendRequest('read_status', {});
       if (status.configurationRevision === configurationRevision) {
         return { info: this.info, status, ...settings };
@@ -133,13 +133,13 @@ export class ToolClient {
     });
   }
 
-  private async readSettings(): Promise<Omit<ToolState, 'info' | 'status'>> {
+  private async readSettings(slots: number[]): Promise<Omit<ToolState, 'info' | 'status'>> {
     const [clockOffsetMs, calibration, setup, wifiState, slotReplies] = await Promise.all([
       this.readClockOffset(),
       this.sendRequest('read_calibration', {}),
       this.sendRequest('read_setup', {}),
       this.sendRequest('read_wifi', {}),
-      Promise.all(SLOTS.map(slot => this.sendRequest('read_pset', { slot }))),
+      Promise.all(slots.map(slot => this.sendRequest('read_pset', { slot }))),
     ]);
     const psets = slotReplies.flatMap(({ toolPset }) => toolPset ?? []);
     return { calibration, setup, ...wifiState, psets, clockOffsetMs };

@@ -29,7 +29,7 @@ test.each([1, 64])('report 1: requests a Pset again whose reply lost %i bytes', 
 
   const psetRequests = tool.receivedRequests.filter(request => request.command === 'read_pset');
 
-  expect(psetRequests.slice(32)).toEqual([{ command: 'read_pset', slot: 2 }]);
+  expect(psetRequests.slice(5)).toEqual([{ command: 'read_pset', slot: 2 }]);
 });
 
 test.each([1, 2, 3])('report 2: reads the same tool from fragments, with seed %i', async seed => {

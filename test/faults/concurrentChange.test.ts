@@ -35,7 +35,8 @@ function runAfterRequest(tool: SimulatedTool, requestNumber: number, changeTool:
 test('a backup of a tool that changes while it is read holds only the new Psets', async () => {
   const { services, tool } = await startConnectedServices(createProgrammedTool());
   const psets = SLOTS.map(slot => ({ slot, pset: STRIKER_PSET }));
-  runAfterRequest(tool, 20, () => tool.configureElsewhere({ psets }));
+  // The seventh request reads the second Pset.
+  runAfterRequest(tool, 7, () => tool.configureElsewhere({ psets }));
 
   const backup = await services.backupService.backUpTool('24F01873', 'Night shift');
 

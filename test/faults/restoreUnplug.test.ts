@@ -10,7 +10,7 @@ import { readAuditEntries } from '@test/support/services';
 
 /** It follows `begin_restore` and five `stage_pset` requests. */
 const COMMIT_REQUEST_NUMBER = 7;
-const READ_BACK_REQUEST_COUNT = 38;
+const READ_BACK_REQUEST_COUNT = 11;
 
 const UNPLUG_POINTS = Array.from(
   { length: COMMIT_REQUEST_NUMBER + READ_BACK_REQUEST_COUNT },

@@ -33,6 +33,7 @@ export const READ_HANDLERS: CommandHandlers<ReadCommand> = {
     configurationRevision: memory.configurationRevision,
     counterEpoch: memory.counterEpoch,
     cycleCount: memory.cycleCount,
+    usedSlots: memory.configuration.psets.map(({ slot }) => slot),
     oldestCycleNumber: getOldestCycleNumber(memory),
     lastService: memory.lastService,
   }),

@@ -30,7 +30,7 @@ test('a backup holds a change made since the last status poll', async () => {
 
 test('no backup is stored after an unplug during the reading', async () => {
   const { phone, services } = await startConnectedServices();
-  phone.usb.faults.detachAtRequest(20, 'before', 'read_pset');
+  phone.usb.faults.detachAtRequest(1, 'before', 'read_pset');
 
   const backup = services.backupService.backUpTool('24F01873', 'Night shift');
 
