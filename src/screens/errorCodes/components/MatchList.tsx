@@ -70,7 +70,7 @@ export function MatchList(): ReactElement {
       // Rows have no state, so with index keys a keystroke updates them instead of remounting them.
       keyExtractor={(_match, index) => String(index)}
       // Each keystroke updates every mounted row, so few are kept off screen.
-      windowSize={2}
+      windowSize={3}
       initialNumToRender={8}
       renderItem={renderMatch}
       keyboardDismissMode="on-drag"
