@@ -147,7 +147,7 @@ captureState('result-detail-tool-error-by-time', async app => {
 
 captureState('result-detail-steps', async app => {
   await openUnusedTool(app, 0, () =>
-    preview.scenario.tools[0].configureElsewhere({ activeSlot: 5 }),
+    app.page.evaluate(() => preview.scenario.tools[0].configureElsewhere({ activeSlot: 5 })),
   );
   await openNewNok(app, 'rehit', /Torque high/);
   await app.page.getByText('Not reached').last().scrollIntoViewIfNeeded();

@@ -1,4 +1,5 @@
 import type { Route } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
 
 import type { PreviewApp } from './PreviewApp';
 
@@ -23,7 +24,11 @@ export async function signIn(app: PreviewApp, readCode: () => Promise<string>) {
   await app.waitForText('On this device');
 }
 
-const SESSION = { userId: 'user', accessToken: 'token', expiresAt: '2027-02-08T08:15:00Z' };
+const SESSION = {
+  userId: 'user',
+  accessToken: 'token',
+  expiresAt: addDays(Date.now(), 30).toISOString(),
+};
 
 export function stubReply(app: PreviewApp, path: string, reply: Parameters<Route['fulfill']>[0]) {
   return app.page.route(`/api${path}*`, route => route.fulfill(reply));
@@ -37,4 +42,3 @@ export async function signInWithStubs(app: PreviewApp) {
   await stubReply(app, '/firmware', { json: { items: [] } });
   await signIn(app, async () => '481902');
 }
-

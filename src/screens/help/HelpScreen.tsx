@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { ListCard } from '@/components/common/ListCard';
 import { ListRow } from '@/components/common/ListRow';
@@ -23,7 +22,7 @@ export function HelpScreen(): ReactElement {
     <Screen header={<ScreenHeader title={t('title')} />}>
       <ScreenScrollView>
         <HelpHeading
-          illustration={<Icon name="help-circle-outline" size={40} color="accent" />}
+          illustration={<IconTile icon="help-circle-outline" tone="info" size={56} />}
           title={t('heading')}
           message={t('introduction')}
         />

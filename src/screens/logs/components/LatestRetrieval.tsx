@@ -9,6 +9,7 @@ import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import type { LogKind, LogRetrieval } from '@/domain/toolLog';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { ToolNavigation } from '@/navigation/routes';
 import type { Tone } from '@/theme/palettes';
 
@@ -23,6 +24,7 @@ const LOG_ICONS: Record<LogKind, { icon: IconName; tone: Tone }> = {
 export function LatestRetrieval({ retrieval }: { retrieval: LogRetrieval }): ReactElement {
   const { t } = useTranslation('logs');
   const { formatByteCount } = useFormatters();
+  const isNarrowLayout = useIsNarrowLayout();
   const navigation = useNavigation<ToolNavigation>();
   return (
     <>
@@ -32,7 +34,7 @@ export function LatestRetrieval({ retrieval }: { retrieval: LogRetrieval }): Rea
         {retrieval.files.map(({ kind, bytes }) => (
           <ListRow
             key={kind}
-            hasChevron
+            hasChevron={!isNarrowLayout}
             title={t(`kinds.${kind}.title`)}
             subtitle={t(`kinds.${kind}.description`)}
             leading={<IconTile {...LOG_ICONS[kind]} />}
