@@ -56,15 +56,18 @@ test('the whole rail fits between the system bars of a phone in landscape', asyn
   await expect(app.getControl('tab', 'Settings')).toBeInViewport({ ratio: 1 });
 });
 
-test('the focused field scrolls into view when the keyboard reduces the height', async ({
-  app,
-  page,
-}) => {
-  await openSlotEditor(app, 3);
-  const field = app.getControl('textbox', 'Threshold torque');
-  await field.focus();
+// At 200 dp, the scroll view is lower than the field with its label.
+for (const height of [400, 200]) {
+  test(`the focused field scrolls into view when the keyboard leaves ${height} dp`, async ({
+    app,
+    page,
+  }) => {
+    await openSlotEditor(app, 3);
+    const field = app.getControl('textbox', 'Threshold torque');
+    await field.focus();
 
-  await page.setViewportSize({ ...PHONE_VIEWPORT, height: 400 });
+    await page.setViewportSize({ ...PHONE_VIEWPORT, height });
 
-  await expect(field).toBeInViewport({ ratio: 1 });
-});
+    await expect(field).toBeInViewport({ ratio: 1 });
+  });
+}

@@ -58,7 +58,10 @@ export class FieldRegistry {
   async revealFocusedInput(): Promise<void> {
     const [position] = await this.measureFields(field => !!field.inputRef?.current?.isFocused());
     if (position) {
-      const offset = Math.min(position.top, position.bottom + SCROLL_MARGIN - this.viewport.height);
+      // In a low viewport the margin is dropped first, then the label, and never the input.
+      const spareHeight = this.viewport.height - (position.bottom - position.top);
+      const margin = Math.min(Math.max(spareHeight, 0), SCROLL_MARGIN);
+      const offset = position.bottom + margin - this.viewport.height;
       if (offset > this.viewport.top) {
         this.scrollToOffset(offset);
       }
